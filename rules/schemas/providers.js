@@ -1,0 +1,76 @@
+import * as z from "zod";
+import { messages } from "../messages.js";
+import { parsePrice } from "../money.js";
+import { LIMITS, PROBLEM_TYPES, PROVIDER_KINDS, VEHICLE_TYPES } from "../vocabulary.js";
+import {
+	amountField,
+	booleanField,
+	choiceField,
+	latitudeField,
+	longitudeField,
+	objectOf,
+	pointQuerySchema,
+	stringField,
+	textField,
+} from "./fields.js";
+
+/** A price as a provider types it, such as `49,90`, giving minor units. */
+export const typedPriceField = currency =>
+	stringField(LIMITS.label)
+		.transform((text, context) => {
+			const { amount, problem } = parsePrice(text, currency);
+			if (problem) context.addIssue(problem);
+			return amount;
+		})
+		.pipe(amountField);
+
+const pricesField = z
+	.array(
+		objectOf({ problemType: choiceField(PROBLEM_TYPES), amount: amountField }),
+		messages.pricesEmpty,
+	)
+	.min(1, messages.pricesEmpty)
+	.refine(
+		prices => new Set(prices.map(price => price.problemType)).size === prices.length,
+		messages.pricesRepeated,
+	);
+
+export const providerProfileSchema = objectOf({
+	businessName: textField(LIMITS.name),
+	kind: choiceField(PROVIDER_KINDS),
+	vehicleTypes: z
+		.array(choiceField(VEHICLE_TYPES), messages.vehicleTypes)
+		.min(1, messages.vehicleTypes)
+		.transform(chosen => VEHICLE_TYPES.filter(type => chosen.includes(type))),
+	prices: pricesField,
+	baseLat: latitudeField,
+	baseLng: longitudeField,
+});
+
+export const positionSchema = objectOf({ lat: latitudeField, lng: longitudeField });
+
+export const availabilitySchema = objectOf({
+	available: booleanField,
+	lat: latitudeField.nullish(),
+	lng: longitudeField.nullish(),
+}).superRefine((body, context) => {
+	for (const axis of ["lat", "lng"]) {
+		if (body.available && typeof body[axis] !== "number") {
+			context.addIssue({
+				code: "custom",
+				path: [axis],
+				message: messages.positionNeeded,
+			});
+		}
+	}
+});
+
+export const searchQuerySchema = pointQuerySchema.extend({
+	vehicleType: choiceField(VEHICLE_TYPES),
+	problemType: choiceField(PROBLEM_TYPES),
+	cursor: stringField().optional(),
+});
+
+export const coarsePositionQuerySchema = objectOf({
+	timeZone: stringField(LIMITS.name).optional(),
+});

@@ -1,0 +1,32 @@
+import * as z from "zod";
+import { messages } from "../messages.js";
+import { normalisePlate, plainNumerals } from "../typing.js";
+import { LIMITS, VEHICLE_TYPES } from "../vocabulary.js";
+import { choiceField, objectOf, stringField, textField } from "./fields.js";
+
+const plateField = stringField(LIMITS.label)
+	.transform(normalisePlate)
+	.pipe(z.string().regex(/^[\p{L}\p{Nd}][\p{L}\p{M}\p{Nd}-]{1,11}$/u, messages.plate));
+
+const typedYear = value => {
+	if (typeof value !== "string") return value;
+	const text = plainNumerals(value);
+	return /^\d{4}$/.test(text) ? Number(text) : text || null;
+};
+
+const yearField = z
+	.union([z.number(), z.string()], messages.year)
+	.transform(typedYear)
+	.pipe(z.int(messages.year).min(1885, messages.year).max(2100, messages.year).nullable())
+	.nullish();
+
+export const vehicleSchema = objectOf({
+	type: choiceField(VEHICLE_TYPES),
+	make: textField(LIMITS.label),
+	model: textField(LIMITS.label),
+	plate: plateField,
+	colour: textField(LIMITS.label),
+	year: yearField,
+});
+
+export const vehicleChangeSchema = vehicleSchema.partial();

@@ -1,0 +1,95 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import {
+	accountSchemas,
+	availabilitySchema,
+	fieldErrors,
+	incidentNoteSchema,
+	messages,
+	pointQuerySchema,
+	vehicleChangeSchema,
+} from "../index.js";
+
+const { forgot, verify, reset } = accountSchemas("US");
+const errorsOf = (schema, input) => fieldErrors(schema.safeParse(input).error);
+
+test("a phone number is the same however it is typed", () => {
+	for (const [phone, expected] of [
+		["+44 0161 1234567", "+441611234567"],
+		["0044 (0)161 123-4567", "+441611234567"],
+		["(+44) 161\u00a0123\u20114567", "+441611234567"],
+		["\u202a+39 06 1234 5678\u202c", "+390612345678"],
+		["(202) 555.0143", "+12025550143"],
+		["+١ ٢٠٢ ٥٥٥ ٠١٤٣", "+12025550143"],
+	]) {
+		assert.equal(forgot.parse({ phone }).phone, expected, phone);
+	}
+	for (const phone of ["", "555", "call 2025550143", "+12025550143 +12025550144"]) {
+		assert.deepEqual(errorsOf(forgot, { phone }), { phone: messages.phone }, phone);
+	}
+});
+
+test("a plate is upper case with single dashes, in any script", () => {
+	for (const [plate, expected] of [
+		["tü ab 123", "TÜ-AB-123"],
+		[" tu\u0308 \u2013 ab--123 ", "TÜ-AB-123"],
+		["а123вс77", "А123ВС77"],
+		["京a·12345", "京A-12345"],
+		["123456789012", "123456789012"],
+	]) {
+		assert.equal(vehicleChangeSchema.parse({ plate }).plate, expected);
+	}
+	for (const plate of ["A", "--", "1234567890123", "AB<1>"]) {
+		assert.deepEqual(errorsOf(vehicleChangeSchema, { plate }), { plate: messages.plate });
+	}
+});
+
+test("a year may be typed, blank or left alone", () => {
+	assert.deepEqual(vehicleChangeSchema.parse({ year: " ２０１９" }), { year: 2019 });
+	assert.deepEqual(vehicleChangeSchema.parse({ year: "" }), { year: null });
+	assert.deepEqual(vehicleChangeSchema.parse({}), {});
+	for (const year of ["19", 2019.5, 3000, true]) {
+		assert.deepEqual(errorsOf(vehicleChangeSchema, { year }), { year: messages.year });
+	}
+});
+
+test("a code may be spaced or in another script", () => {
+	assert.equal(verify.parse({ phone: "2025550143", code: " ०१२ ३४५" }).code, "012345");
+});
+
+test("a password is never silently cut", () => {
+	const body = { phone: "2025550143", code: "123456" };
+	assert.ok(reset.safeParse({ ...body, password: "é".repeat(36) }).success);
+	assert.deepEqual(errorsOf(reset, { ...body, password: "é".repeat(37) }), {
+		password: messages.passwordLong,
+	});
+});
+
+test("text is kept as typed, unless it cannot be stored", () => {
+	const note = "<b>it's</b> 100% 🛞\nby the bridge";
+	assert.deepEqual(incidentNoteSchema.parse({ note }), { note });
+	for (const bad of ["a\0b", "a\ud800b"]) {
+		assert.deepEqual(errorsOf(incidentNoteSchema, { note: bad }), {
+			note: messages.unprintable,
+		});
+	}
+});
+
+test("a coordinate in a query is never guessed", () => {
+	assert.deepEqual(pointQuerySchema.parse({ lat: "0", lng: "-1e-7" }), {
+		lat: 0,
+		lng: -1e-7,
+	});
+	for (const lat of ["", " ", "abc", "999", "43,65", "0x10", undefined, ["1", "2"]]) {
+		assert.deepEqual(errorsOf(pointQuerySchema, { lat, lng: "0" }), {
+			lat: messages.latitude,
+		});
+	}
+});
+
+test("going available needs a position", () => {
+	assert.ok(availabilitySchema.safeParse({ available: false }).success);
+	assert.deepEqual(errorsOf(availabilitySchema, { available: true, lng: 0 }), {
+		lat: messages.positionNeeded,
+	});
+});
