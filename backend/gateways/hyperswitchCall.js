@@ -1,0 +1,48 @@
+import { settings } from "../config/settings.js";
+import { GatewayError } from "./GatewayError.js";
+import { exchange, joinUrl, unexpectedStatus } from "./http.js";
+
+const SERVICE = "The payment service";
+const TIME_LIMIT_MS = 10_000;
+const REJECTIONS = [400, 404, 422];
+
+const parse = text => {
+	try {
+		return JSON.parse(text);
+	} catch {
+		return null;
+	}
+};
+
+/** For a rejection after which we still cannot tell what became of the money. */
+export const unsettled = ({ code }) =>
+	new GatewayError(`${SERVICE} refused the call (${code})`, { retryable: true });
+
+/**
+ * Starts the clock for one operation, and gives the function that makes its calls. A call
+ * answers `{ body }`, or `{ rejection: { code, message } }` when Hyperswitch itself said no.
+ * Anything else, a proxy's error page included, throws.
+ */
+export const beginOperation = () => {
+	const signal = AbortSignal.timeout(TIME_LIMIT_MS);
+	return async (path, sent) => {
+		const { status, text } = await exchange(
+			SERVICE,
+			joinUrl(settings.PAYMENT_URL, path),
+			{
+				method: sent ? "POST" : "GET",
+				headers: {
+					"api-key": settings.PAYMENT_API_KEY,
+					"content-type": "application/json",
+				},
+				body: sent && JSON.stringify(sent),
+				signal,
+			},
+		);
+		const body = parse(text);
+		if (status === 200 && body?.payment_id) return { body };
+		if (REJECTIONS.includes(status) && body?.error?.code)
+			return { rejection: body.error };
+		throw unexpectedStatus(SERVICE, status);
+	};
+};

@@ -1,0 +1,126 @@
+import { createHmac, randomBytes, timingSafeEqual } from "node:crypto";
+import { settings } from "../config/settings.js";
+import { beginOperation, unsettled } from "./hyperswitchCall.js";
+import { toPayment, toRefund } from "./hyperswitchShapes.js";
+
+// Hyperswitch's v1 API. Every operation ends within 10 s, and throws GatewayError when its
+// outcome is unknown. Calling it again with the same ids is always safe.
+
+const DUPLICATE = "HE_01";
+const NOT_FOUND = "HE_02";
+
+/** An id for a payment or a refund. A checkout address holds it, so it is unguessable. */
+export const newServiceId = () => randomBytes(15).toString("hex");
+
+const lookUp = async (call, path) => {
+	const { body, rejection } = await call(`${path}?force_sync=true`);
+	if (rejection && rejection.code !== NOT_FOUND) throw unsettled(rejection);
+	return body ?? null;
+};
+
+// A create can be rejected after it was stored, so only "not found" proves that it was not.
+const createOnce = async (call, path, id, sent) => {
+	const { body, rejection } = await call(path, sent);
+	const stored = body ?? (await lookUp(call, `${path}/${id}`));
+	if (!stored && rejection.code === DUPLICATE) throw unsettled(rejection);
+	return { stored, rejection };
+};
+
+const waysToPay = ({ cardRef, rememberCard }) =>
+	cardRef
+		? {
+				confirm: true,
+				off_session: true,
+				recurring_details: { type: "payment_method_id", data: cardRef },
+			}
+		: {
+				payment_link: true,
+				setup_future_usage: rememberCard ? "off_session" : undefined,
+			};
+
+/**
+ * Opens a hosted checkout, or charges `cardRef` directly. `amount` is in minor units. Gives
+ * `{ id, state, amount, currency, checkoutUrl, error, cardRef, cardLast4 }`.
+ */
+export const createPayment = async order => {
+	const { id, requestId, customerId, amount, currency, returnUrl } = order;
+	const identity = { payment_id: id, amount, currency };
+	const { stored, rejection } = await createOnce(beginOperation(), "/payments", id, {
+		...identity,
+		profile_id: settings.PAYMENT_PROFILE_ID || undefined,
+		customer_id: customerId,
+		description: "Roadside assistance",
+		capture_method: "automatic",
+		return_url: returnUrl,
+		metadata: { request_id: requestId },
+		...waysToPay(order),
+	});
+	return toPayment(
+		stored ?? { ...identity, status: "failed", error_message: rejection.message },
+	);
+};
+
+/** Asks the card processor afresh. Null when the service never heard of the payment. */
+export const fetchPayment = async id => {
+	const stored = await lookUp(beginOperation(), `/payments/${id}`);
+	return stored && toPayment(stored);
+};
+
+/** The payment as it stands afterwards, which is not "failed" when it was too late. */
+export const cancelPayment = async id => {
+	const call = beginOperation();
+	const { body } = await call(`/payments/${id}/cancel`, {
+		cancellation_reason: "abandoned",
+	});
+	const stored = body ?? (await lookUp(call, `/payments/${id}`));
+	return stored && toPayment(stored);
+};
+
+// Under another id, or by hand in the service's own dashboard.
+const refundMadeElsewhere = payment => {
+	const refunds = (payment?.refunds ?? []).filter(({ status }) => status !== "failed");
+	const amount = refunds.reduce((sum, refund) => sum + refund.amount, 0);
+	if (!amount || amount < toPayment(payment).amount) return null;
+	const done = refunds.every(({ status }) => status === "succeeded");
+	return { status: done ? "succeeded" : "pending", amount };
+};
+
+/**
+ * Refunds a payment in full, or reports on the refund that `id` already names. Gives
+ * `{ id, paymentId, state, amount, currency, error }`. After "failed", use a new id.
+ */
+export const refundPayment = async ({ id, paymentId }) => {
+	const call = beginOperation();
+	const identity = { refund_id: id, payment_id: paymentId };
+	const { stored, rejection } = await createOnce(call, "/refunds", id, identity);
+	if (stored) return toRefund(stored);
+
+	const payment = await lookUp(call, `/payments/${paymentId}`);
+	const refused = { status: "failed", amount: 0, error_message: rejection.message };
+	return toRefund({
+		...identity,
+		currency: payment?.currency ?? null,
+		...(refundMadeElsewhere(payment) ?? refused),
+	});
+};
+
+const isSigned = (rawBody, signature = "") => {
+	const hmac = createHmac("sha512", settings.PAYMENT_WEBHOOK_KEY).update(rawBody);
+	const [expected, given] = [hmac.digest(), Buffer.from(signature, "hex")];
+	return given.length === expected.length && timingSafeEqual(given, expected);
+};
+
+/** Null for a bad signature; otherwise `{ payment }`, `{ refund }`, or `{}` to ignore. */
+export const readWebhook = (rawBody, headers) => {
+	if (!Buffer.isBuffer(rawBody)) return null;
+	if (!isSigned(rawBody, headers["x-webhook-signature-512"])) return null;
+	let content;
+	try {
+		({ content } = JSON.parse(rawBody));
+	} catch {
+		return {};
+	}
+	if (!content?.object) return {};
+	if (content.type === "payment_details") return { payment: toPayment(content.object) };
+	return content.type === "refund_details" ? { refund: toRefund(content.object) } : {};
+};
