@@ -1,0 +1,47 @@
+export const MERCHANT_ID = "roadside_trial";
+const CONNECTOR = "stand_in";
+
+const DECLINE = { error_code: "card_declined", error_message: "Your card was declined." };
+const REFUND_FAILURE = {
+	error_code: "refund_failed",
+	error_message: "The bank said no.",
+};
+
+/** A stored refund as Hyperswitch would answer it. */
+export const refundBody = refund => ({
+	refund_id: refund.id,
+	payment_id: refund.paymentId,
+	amount: refund.amount,
+	currency: refund.currency,
+	status: refund.status,
+	connector: CONNECTOR,
+	...(refund.status === "failed" && REFUND_FAILURE),
+});
+
+/** A stored payment as Hyperswitch would answer it. `link` is its checkout page. */
+export const paymentBody = (payment, { link, refunds }) => ({
+	payment_id: payment.id,
+	merchant_id: MERCHANT_ID,
+	processor_merchant_id: MERCHANT_ID,
+	connector: CONNECTOR,
+	status: payment.status,
+	amount: payment.amount,
+	net_amount: payment.amount,
+	amount_capturable: 0,
+	amount_received: payment.status === "succeeded" ? payment.amount : null,
+	currency: payment.currency,
+	customer_id: payment.customerId,
+	return_url: payment.returnUrl,
+	metadata: { request_id: payment.requestId },
+	attempt_count: 1,
+	payment_method: "card",
+	payment_method_id: payment.cardId ?? null,
+	payment_method_data: payment.last4 ? { card: { last4: payment.last4 } } : null,
+	payment_link: payment.hosted ? { link, payment_link_id: `plink_${payment.id}` } : null,
+	next_action:
+		payment.status === "requires_customer_action"
+			? { type: "redirect_to_url", redirect_to_url: link }
+			: null,
+	refunds: refunds.length ? refunds.map(refundBody) : null,
+	...(payment.status === "failed" && DECLINE),
+});
