@@ -1,0 +1,46 @@
+import { StyleSheet, View } from "react-native";
+import { radius, space, TOUCH, useTheme } from "../theme";
+import { Button } from "./Button";
+import { Icon } from "./Icon";
+import { Row } from "./Row";
+import { Text } from "./Text";
+
+/** A tinted notice. `action` is the props of a small button at its end. */
+export const Banner = ({
+	icon = "info",
+	tone = "blue",
+	title,
+	message,
+	action,
+	...rest
+}) => {
+	const { tint, edge } = useTheme().tones[tone];
+	return (
+		<Row
+			wrap
+			gap={0}
+			style={[styles.banner, { backgroundColor: tint, borderColor: edge }]}
+			{...rest}
+		>
+			<Row gap={10} style={styles.notice}>
+				<Icon name={icon} tone={tone} />
+				<View style={styles.words}>
+					{Boolean(title) && <Text variant="strong">{title}</Text>}
+					<Text variant="small">{message}</Text>
+				</View>
+			</Row>
+			{action && <Button compact variant="quiet" {...action} />}
+		</Row>
+	);
+};
+
+const styles = StyleSheet.create({
+	banner: {
+		justifyContent: "flex-end",
+		minHeight: TOUCH,
+		borderRadius: radius.input,
+		borderWidth: 1,
+	},
+	notice: { flexGrow: 1, flexBasis: 190, padding: space.gap },
+	words: { flex: 1 },
+});

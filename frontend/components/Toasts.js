@@ -1,0 +1,73 @@
+import { AccessibilityInfo, Pressable, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
+import { radius, space, themedStyles, TOUCH } from "../theme";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+/** A pill at the top for 3 seconds, also read out by screen readers. It replaces the last one. */
+export const showToast = ({
+	title,
+	message,
+	icon = "checkCircle",
+	tone = "green",
+	onPress,
+	...rest
+}) => {
+	Toast.show({
+		type: "pill",
+		text1: title,
+		text2: message,
+		props: { icon, tone },
+		onPress: () => {
+			Toast.hide();
+			onPress?.();
+		},
+		...rest,
+	});
+	AccessibilityInfo.announceForAccessibility([title, message].filter(Boolean).join(". "));
+};
+
+const Pill = ({ text1, text2, props: { icon, tone }, onPress }) => {
+	const styles = useStyles();
+	return (
+		<Pressable role="alert" onPress={onPress} style={styles.pill}>
+			<Icon name={icon} tone={tone} size={22} />
+			<View style={styles.words}>
+				<Text variant="strong">{text1}</Text>
+				{Boolean(text2) && (
+					<Text variant="small" tone="muted">
+						{text2}
+					</Text>
+				)}
+			</View>
+		</Pressable>
+	);
+};
+
+// The library parks a finished toast off screen, where a screen reader would still find it.
+const config = { pill: toast => toast.isVisible && <Pill {...toast} /> };
+
+export const Toasts = () => {
+	const { top } = useSafeAreaInsets();
+	return <Toast config={config} visibilityTime={3000} topOffset={top + space.gap} />;
+};
+
+const useStyles = themedStyles(({ colors, tones }) => ({
+	pill: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 10,
+		maxWidth: "92%",
+		minHeight: TOUCH,
+		paddingVertical: 10,
+		paddingLeft: space.gutter,
+		paddingRight: 20,
+		borderRadius: radius.sheet,
+		borderWidth: 1,
+		borderColor: tones.muted.edge,
+		backgroundColor: colors.card,
+		boxShadow: `0px 8px 24px -6px ${colors.scrim}`,
+	},
+	words: { flexShrink: 1 },
+}));

@@ -1,0 +1,12 @@
+import { useDispatch, useSelector } from "react-redux";
+import { openSession, selectSession, signOut } from "../store/session";
+
+/** `expired` says that the last session was ended by the server, not by the user. */
+export const useSession = () => {
+	const dispatch = useDispatch();
+	return {
+		...useSelector(selectSession),
+		open: answer => dispatch(openSession(answer)),
+		signOut: () => dispatch(signOut()),
+	};
+};

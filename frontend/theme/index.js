@@ -1,0 +1,4 @@
+export { font, useFontsSettled } from "./fonts";
+export { navigationTheme, paperTheme } from "./libraries";
+export { radius, space, TOUCH, type } from "./scale";
+export { themedStyles, useTheme } from "./useTheme";
