@@ -1,0 +1,27 @@
+import { readFile } from "node:fs/promises";
+import { fileURLToPath } from "node:url";
+import { SequelizeStorage, Umzug } from "umzug";
+import { runQuery, sequelize } from "../config/database.js";
+import { SettingsError } from "../config/settings.js";
+
+/** Applies the missing `.sql` files in name order, and gives their names. */
+export const applyMigrations = async () => {
+	const storage = new SequelizeStorage({ sequelize, tableName: "migrations" });
+	const umzug = new Umzug({
+		migrations: {
+			glob: ["*.sql", { cwd: fileURLToPath(new URL(".", import.meta.url)) }],
+			resolve: ({ name, path }) => ({
+				name,
+				up: async () => runQuery({ text: await readFile(path, "utf8") }),
+			}),
+		},
+		storage,
+		logger: undefined,
+	});
+	const known = (await umzug.migrations()).map(migration => migration.name);
+	const unknown = (await storage.executed()).find(name => !known.includes(name));
+	if (unknown) {
+		throw new SettingsError(`This database is from a newer release: it has ${unknown}.`);
+	}
+	return (await umzug.up()).map(migration => migration.name);
+};

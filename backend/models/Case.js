@@ -1,0 +1,35 @@
+import { BUSY_STATUSES } from "#rules";
+import { sql } from "../config/database.js";
+import { statusIn } from "./ServiceRequest.js";
+
+/** A repeat by the same person joins their open case, and adds its words if they are new. */
+export const openCase = ({ requestId, kind, openedBy = null, reason = null }) =>
+	sql(
+		`INSERT INTO cases (request_id, kind, opened_by, reason) VALUES ($1, $2, $3, $4)
+		ON CONFLICT (request_id, kind, opened_by) WHERE closed_at IS NULL
+		DO UPDATE SET reason = concat_ws(E'\\n', cases.reason, excluded.reason)
+		WHERE strpos(coalesce(cases.reason, ''), excluded.reason) = 0`,
+		[requestId, kind, openedBy, reason],
+	);
+
+/** Closes the request's open cases of these kinds. `note` is shown to both parties. */
+export const closeCases = (requestId, kinds, note = null) =>
+	sql(
+		`UPDATE cases SET closed_at = now(), note = $3
+		WHERE request_id = $1 AND kind = ANY ($2) AND closed_at IS NULL`,
+		[requestId, kinds, note],
+	);
+
+/** Opens a case for each job that has not moved, nor had one closed, for `hours`. */
+export const openStuckCases = hours =>
+	sql(
+		`INSERT INTO cases (request_id, kind)
+		SELECT id, 'stuck' FROM service_requests r
+		WHERE ${statusIn(BUSY_STATUSES)}
+			AND greatest(accepted_at, arrived_at,
+				(SELECT max(closed_at) FROM cases WHERE request_id = r.id AND kind = 'stuck')
+			) < now() - make_interval(hours => $1)
+		FOR NO KEY UPDATE OF r SKIP LOCKED
+		ON CONFLICT DO NOTHING`,
+		[hours],
+	);

@@ -1,0 +1,97 @@
+import { OPEN_STATUSES, UNANSWERED_STATUSES } from "#rules";
+import { sql, sqlOne } from "../config/database.js";
+
+/** Literal, so that the planner can match it to the partial indexes. */
+export const statusIn = statuses => `status IN ('${statuses.join("', '")}')`;
+
+export const insertRequest = request =>
+	sqlOne(
+		`INSERT INTO service_requests
+			(incident_id, customer_id, provider_id, price, commission, provider_net, currency, vehicle)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8) RETURNING id`,
+		[
+			request.incidentId,
+			request.customerId,
+			request.providerId,
+			request.price,
+			request.commission,
+			request.providerNet,
+			request.currency,
+			request.vehicle,
+		],
+	);
+
+// The provider's row is locked before the request's. One provider's requests thus move one
+// at a time, so a move may touch the others without a deadlock. `now` is the database's
+// clock, which all nodes share.
+const lockWhere = condition => `
+	SELECT r.*, clock_timestamp() AS now FROM service_requests r
+	WHERE ${condition}
+		AND (SELECT true FROM provider_profiles WHERE user_id = r.provider_id FOR NO KEY UPDATE)
+	FOR NO KEY UPDATE OF r`;
+
+export const lockRequest = id => sqlOne(lockWhere("r.id = $1"), [id]);
+
+export const lockOpenRequestOf = incidentId =>
+	sqlOne(lockWhere(`incident_id = $1 AND ${statusIn(OPEN_STATUSES)}`), [incidentId]);
+
+const UNANSWERED_OF_PROVIDER = `provider_id = $1 AND ${statusIn(UNANSWERED_STATUSES)}`;
+
+export const lockUnansweredOf = providerId =>
+	sql(lockWhere(UNANSWERED_OF_PROVIDER), [providerId]);
+
+/** Stores `request.status`, its time and the fields that a move may set, with the actor. */
+export const saveMove = (request, actor) =>
+	sql(
+		`WITH moved AS (
+			UPDATE service_requests SET status = $2, ${request.status}_at = $3, answer_by = $4,
+				payment_ref = $5, refusal_reason = $6, cancel_reason = $7
+			WHERE id = $1
+		)
+		INSERT INTO request_moves (request_id, status, created_at, actor, actor_id)
+		VALUES ($1, $2, $3, $8, $9)`,
+		[
+			request.id,
+			request.status,
+			request.now,
+			request.answerBy,
+			request.paymentRef,
+			request.refusalReason,
+			request.cancelReason,
+			actor.role,
+			actor.id,
+		],
+	);
+
+export const savePaymentRef = request =>
+	sql("UPDATE service_requests SET payment_ref = $2 WHERE id = $1", [
+		request.id,
+		request.paymentRef,
+	]);
+
+/** The ids of requests that this provider can still answer, oldest first. */
+export const findWaitingIds = async providerId => {
+	const rows = await sql(
+		`SELECT id FROM service_requests WHERE ${UNANSWERED_OF_PROVIDER} AND answer_by > now()
+		ORDER BY answer_by`,
+		[providerId],
+	);
+	return rows.map(row => row.id);
+};
+
+/** What a provider must serve to take this request, in the form that search takes. */
+export const readNeed = id =>
+	sqlOne(
+		`SELECT lat, lng, problem_type, vehicle ->> 'type' AS vehicle_type
+		FROM service_requests r JOIN incidents i ON i.id = r.incident_id WHERE r.id = $1`,
+		[id],
+	);
+
+export const isVehicleOnOpenRequest = async vehicle =>
+	Boolean(
+		await sqlOne(
+			`SELECT r.id FROM service_requests r JOIN incidents i ON i.id = r.incident_id
+			WHERE r.customer_id = $1 AND i.vehicle_id = $2 AND ${statusIn(OPEN_STATUSES)} LIMIT 1`,
+			[vehicle.ownerId, vehicle.id],
+		),
+	);
