@@ -1,5 +1,5 @@
 import { join } from "node:path";
-import { encode } from "pluscodes";
+import pluscodes from "pluscodes";
 import { bearingBetween, distanceBetween } from "#rules";
 import { settings } from "../config/settings.js";
 import {
@@ -30,7 +30,7 @@ export const describePlace = ({ lat, lng }) => {
 	const km = Math.round(distanceBetween(town, { lat, lng }) / 1000);
 	const point = Math.round((bearingBetween(town, { lat, lng }) / 360) * COMPASS.length);
 	const offset = km === 0 ? "Near" : `${km} km ${COMPASS[point % COMPASS.length]} of`;
-	const code = encode({ latitude: Math.min(lat, HIGHEST_PLUS_CODE_LAT), longitude: lng });
+	const code = pluscodes.encode({ latitude: Math.min(lat, HIGHEST_PLUS_CODE_LAT), longitude: lng });
 	return `${offset} ${town.name}, ${town.region} (${code})`;
 };
 

@@ -36,7 +36,7 @@ export const paySchema = objectOf({
 	newCard: booleanField.optional(),
 });
 
-export const refusalSchema = objectOf({ reason: optionalTextField(LIMITS.note) });
+export const optionalReasonSchema = objectOf({ reason: optionalTextField(LIMITS.note) });
 
 /** A problem report, and the reason that an operator gives for an action. */
 export const reasonSchema = objectOf({ reason: textField(LIMITS.note) });

@@ -1,0 +1,52 @@
+import { EventEmitter } from "node:events";
+import PgBoss from "pg-boss";
+import { afterCommit, batchAtCommit, runQuery } from "../config/database.js";
+import { logger } from "../config/logger.js";
+
+export const QUEUES = {
+	deadline: "request-deadline",
+	payment: "reconcile-payment",
+	refund: "settle-refund",
+	text: "text-notification",
+};
+
+// A job that a crash interrupted is taken again once it expires and the next maintenance
+// has run, so these two must add up to under a minute. No job's outside calls take as long.
+const EXPIRE_SECONDS = 30;
+const MAINTENANCE_SECONDS = 10;
+
+/** Set by `openJobs`. It shares our connections, and so our transactions. */
+export let boss;
+
+/** Emits a queue's name when this node has committed a job that is due at once. */
+export const dueJobs = new EventEmitter();
+
+export const openJobs = async () => {
+	boss = new PgBoss({
+		db: { executeSql: (text, values) => runQuery({ text, values }) },
+		schedule: false,
+		maintenanceIntervalSeconds: MAINTENANCE_SECONDS,
+	});
+	boss.on("error", error => logger.error({ err: error }, "job maintenance failed"));
+	await boss.start();
+};
+
+export const createQueues = async () => {
+	for (const name of Object.values(QUEUES)) {
+		await boss.createQueue(name, {
+			expireInSeconds: EXPIRE_SECONDS,
+			retryDelay: 3,
+			// Money waits on these jobs, so neither failures nor a long outage may drop one.
+			retryLimit: 1_000_000_000,
+			retentionMinutes: 10 * 365 * 24 * 60,
+		});
+	}
+};
+
+const insertAtCommit = batchAtCommit(jobs => boss.insert(jobs));
+
+/** Stores a job about the row `id` with the current transaction, to run after `seconds`. */
+export const enqueue = (name, id, seconds = 0) => {
+	insertAtCommit({ name, data: { id }, startAfter: `${seconds.toFixed(3)} seconds` });
+	if (seconds === 0) afterCommit(() => dueJobs.emit(name));
+};

@@ -1,0 +1,94 @@
+import bcrypt from "bcrypt";
+import { UniqueConstraintError } from "sequelize";
+import { conflict, invalid } from "../errors.js";
+import { PhoneCode } from "../models/PhoneCode.js";
+import { User, readOwnUser } from "../models/User.js";
+import { redeemCode, sendCode, spendCodeLimits } from "./codes.js";
+import { forgive, spend } from "./limits.js";
+import { endSessions, startSession } from "./sessions.js";
+
+const hashPassword = password => bcrypt.hash(password, 10);
+
+const findByPhone = phone => User.findOne({ where: { phone } });
+
+const phoneTaken = () => {
+	const message = "This number already has an account. Sign in instead.";
+	return conflict("phone_taken", message, { fields: { phone: message } });
+};
+
+const createUser = account =>
+	User.create(account).catch(error => {
+		throw error instanceof UniqueConstraintError ? phoneTaken() : error;
+	});
+
+export const addOperator = async ({ fullName, phone, password }) => {
+	const passwordHash = await hashPassword(password);
+	const user = await createUser({ fullName, phone, passwordHash, role: "operator" });
+	return readOwnUser(user.id);
+};
+
+/** Each sign-up has a code of its own, so a rival one neither blocks nor replaces it. */
+export const signUp = async ({ fullName, phone, password, role }, address) => {
+	if (await findByPhone(phone)) throw phoneTaken();
+	await spendCodeLimits(phone, address);
+	const account = { fullName, role, passwordHash: await hashPassword(password) };
+	const row = PhoneCode.build({ phone, purpose: "sign_up", account });
+	await sendCode(row);
+	return { signUpId: row.id, phone };
+};
+
+export const resendCode = async ({ phone, signUpId }, address) => {
+	await spendCodeLimits(phone, address);
+	const rows = await PhoneCode.findAll({
+		where: { phone, ...(signUpId && { id: signUpId }) },
+	});
+	// With rival sign-ups and no id, a new code might open the rival's.
+	if (rows.length > 1 || (signUpId && !rows.length)) {
+		throw conflict(
+			"sign_up_again",
+			"This sign-up cannot go on. Sign up again for a new code.",
+		);
+	}
+	if (rows.length) await sendCode(rows[0]);
+};
+
+export const verifyPhone = ({ phone, code, signUpId }) =>
+	redeemCode({ phone, code, purpose: "sign_up", id: signUpId }, async ({ account }) =>
+		startSession(await createUser({ ...account, phone })),
+	);
+
+export const signIn = async ({ phone, password }, address) => {
+	await spend("signInsByPhoneAndAddress", `${phone} ${address}`);
+	await spend("signInsByPhone", phone);
+	const user = await findByPhone(phone);
+	if (!user || !(await bcrypt.compare(password, user.passwordHash))) {
+		throw invalid({ password: "The phone number or the password is wrong." });
+	}
+	await forgive("signInsByPhoneAndAddress", `${phone} ${address}`);
+	return startSession(user);
+};
+
+export const sendResetCode = async ({ phone }, address) => {
+	await spendCodeLimits(phone, address);
+	if (!(await findByPhone(phone))) return;
+	const where = { phone, purpose: "reset" };
+	await sendCode((await PhoneCode.findOne({ where })) ?? PhoneCode.build(where));
+};
+
+export const resetPassword = async ({ phone, code, password }, address) => {
+	const passwordHash = await hashPassword(password);
+	const session = await redeemCode({ phone, code, purpose: "reset" }, async () => {
+		const user = await findByPhone(phone);
+		await user.update({ passwordHash });
+		await endSessions({ userId: user.id });
+		return startSession(user);
+	});
+	await forgive("signInsByPhoneAndAddress", `${phone} ${address}`);
+	await forgive("signInsByPhone", phone);
+	return session;
+};
+
+export const readAccount = user => readOwnUser(user.id);
+
+export const forgetCard = user =>
+	User.update({ cardRef: null, cardLast4: null }, { where: { id: user.id } });

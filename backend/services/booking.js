@@ -1,0 +1,46 @@
+import { formatMoney, splitPrice } from "#rules";
+import { inTransaction } from "../config/database.js";
+import { settings } from "../config/settings.js";
+import { conflict, providerUnavailable } from "../errors.js";
+import { QUEUES, enqueue } from "../gateways/jobs.js";
+import { findOffer } from "../models/ProviderListing.js";
+import { insertRequest } from "../models/ServiceRequest.js";
+import { lockOwnIncident, requestInProgress } from "./incidents.js";
+import { PAY_WITHIN_SECONDS, move } from "./lifecycle.js";
+import { findOwnVehicle, vehicleDetails } from "./vehicles.js";
+
+const priceChanged = ({ price, currency }) =>
+	conflict("price_changed", `The price is now ${formatMoney(price, currency, "en")}.`, {
+		price,
+	});
+
+/** Opens a request at the price that the customer saw, and gives its id. Safe to repeat. */
+export const book = (user, { incidentId, providerId, quotedPrice }) =>
+	inTransaction(async () => {
+		const { incident, open } = await lockOwnIncident(user, incidentId);
+		if (open?.providerId === providerId && (open.paidAt || open.price === quotedPrice)) {
+			return open.id;
+		}
+		if (open?.paidAt) throw requestInProgress();
+
+		const vehicle = await findOwnVehicle(user, incident.vehicleId, "SHARE");
+		const offer = await findOffer(providerId, {
+			...incident.get(),
+			vehicleType: vehicle.type,
+		});
+		if (!offer) throw providerUnavailable();
+		if (offer.price !== quotedPrice) throw priceChanged(offer);
+
+		if (open) await move(open, "cancelled", user, { cancelReason: "replaced" });
+		const { id } = await insertRequest({
+			incidentId,
+			providerId,
+			customerId: user.id,
+			vehicle: vehicleDetails(vehicle),
+			price: offer.price,
+			currency: offer.currency,
+			...splitPrice(offer.price, settings.COMMISSION_BPS),
+		});
+		enqueue(QUEUES.deadline, id, PAY_WITHIN_SECONDS);
+		return id;
+	});

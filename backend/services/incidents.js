@@ -1,0 +1,32 @@
+import { inTransaction } from "../config/database.js";
+import { conflict, notFound } from "../errors.js";
+import { Incident } from "../models/Incident.js";
+import { lockOpenRequestOf } from "../models/ServiceRequest.js";
+import { describePlace } from "./places.js";
+import { findOwnVehicle } from "./vehicles.js";
+
+export const createIncident = async (user, details) => {
+	await findOwnVehicle(user, details.vehicleId);
+	const address = await describePlace(details);
+	return Incident.create({ ...details, address, customerId: user.id });
+};
+
+/** Locks the incident, then its open request, if it has one. */
+export const lockOwnIncident = async (user, id) => {
+	const incident = await Incident.findOne({
+		where: { id, customerId: user.id },
+		lock: "NO KEY UPDATE",
+	});
+	if (!incident) throw notFound("incident");
+	return { incident, open: await lockOpenRequestOf(id) };
+};
+
+export const requestInProgress = () =>
+	conflict("request_in_progress", "This incident already has a paid request.");
+
+export const changeNote = (user, id, changes) =>
+	inTransaction(async () => {
+		const { incident, open } = await lockOwnIncident(user, id);
+		if (open?.paidAt) throw requestInProgress();
+		return incident.update(changes);
+	});

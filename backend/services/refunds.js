@@ -1,0 +1,63 @@
+import { logger } from "../config/logger.js";
+import { GatewayError } from "../gateways/GatewayError.js";
+import { newServiceId, refundPayment } from "../gateways/payment.js";
+import { closeCases, openCase } from "../models/Case.js";
+import { Refund } from "../models/Refund.js";
+import { SYSTEM, move } from "./lifecycle.js";
+import { underRequestLock } from "./payments.js";
+
+const FAILURES_BEFORE_CASE = 5;
+const SLOW_REFUND_SECONDS = 3 * 24 * 3600;
+const LONGEST_WAIT_SECONDS = 3600;
+
+const openRefundCase = ({ requestId }, reason) =>
+	openCase({ requestId, kind: "refund_failed", reason });
+
+export const recordRefundSuccess = refund =>
+	underRequestLock(refund, async request => {
+		if (refund.state === "succeeded") return;
+		await refund.update({ state: "succeeded", settledAt: request.now, error: null });
+		if (refund.paymentId === request.paymentRef) await move(request, "refunded", SYSTEM);
+		const othersPending = await Refund.count({
+			where: { requestId: request.id, state: "pending" },
+		});
+		if (!othersPending) await closeCases(request.id, ["refund_failed"]);
+	});
+
+/** A new id is used only when the old one has surely failed: two could both succeed. */
+const recordFailure = (refund, { error, failedId }) =>
+	underRequestLock(refund, async () => {
+		if (refund.state === "succeeded") return null;
+		const serviceId = failedId === refund.serviceId ? newServiceId() : refund.serviceId;
+		await refund.update({ failures: refund.failures + 1, error, serviceId });
+		if (refund.failures >= FAILURES_BEFORE_CASE) await openRefundCase(refund, error);
+		return Math.min(2 ** (refund.failures - 1), LONGEST_WAIT_SECONDS);
+	});
+
+/** The job behind every refund. It never gives up, and gives the seconds until its next try. */
+export const settleRefund = async paymentId => {
+	const refund = await Refund.findByPk(paymentId);
+	if (refund.state === "succeeded") return null;
+
+	const id = refund.serviceId;
+	let report;
+	try {
+		report = await refundPayment({ id, paymentId });
+	} catch (error) {
+		if (!(error instanceof GatewayError)) throw error;
+		logger.warn({ err: error, paymentId }, "a refund's outcome is unknown");
+		return recordFailure(refund, { error: error.message });
+	}
+
+	if (report.state === "succeeded") return recordRefundSuccess(refund);
+	if (report.state === "failed") {
+		return recordFailure(refund, {
+			error: report.error ?? "The refund failed.",
+			failedId: id,
+		});
+	}
+	const age = (Date.now() - refund.createdAt) / 1000;
+	if (age > SLOW_REFUND_SECONDS)
+		await openRefundCase(refund, "The refund is still pending.");
+	return Math.min(Math.max(age / 5, 2), LONGEST_WAIT_SECONDS);
+};

@@ -1,0 +1,23 @@
+import { QUEUES } from "../gateways/jobs.js";
+import { keepHouse } from "../services/housekeeping.js";
+import { enforceDeadline } from "../services/lifecycle.js";
+import { promptCatchUp, textIfUnheard } from "../services/notifications.js";
+import { reconcilePayment } from "../services/payments.js";
+import { settleRefund } from "../services/refunds.js";
+import { disconnectEndedSessions } from "../services/sessions.js";
+import { workQueue } from "./queue.js";
+import { repeat } from "./repeat.js";
+
+/** Gives the function that stops them, once the work in hand is done. */
+export const startWorkers = () => {
+	const workers = [
+		workQueue(QUEUES.deadline, enforceDeadline),
+		workQueue(QUEUES.payment, reconcilePayment),
+		workQueue(QUEUES.refund, settleRefund),
+		workQueue(QUEUES.text, textIfUnheard),
+		repeat("the catch-up prompt", 3000, promptCatchUp),
+		repeat("the socket check", 15_000, disconnectEndedSessions),
+		repeat("housekeeping", 60_000, keepHouse),
+	];
+	return () => Promise.allSettled(workers.map(worker => worker.stop()));
+};
