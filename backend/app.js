@@ -1,0 +1,28 @@
+import compression from "compression";
+import cors from "cors";
+import express from "express";
+import { logger } from "./config/logger.js";
+import { settings } from "./config/settings.js";
+import { sendError, unknownPath } from "./middleware/errors.js";
+import { apiHeaders } from "./middleware/headers.js";
+import { logCalls } from "./middleware/logCalls.js";
+import { apiRoutes } from "./routes/index.js";
+import { pageRouter } from "./routes/pages.js";
+import { buildRouter } from "./routes/wiring.js";
+
+/** `mount` is an optional router that sees every call first. */
+export const createApp = mount => {
+	const app = express();
+	app.disable("x-powered-by");
+	app.disable("etag");
+	app.set("trust proxy", settings.TRUST_PROXY ?? false);
+
+	if (logger.isLevelEnabled("info")) app.use(logCalls);
+	if (settings.CORS_ORIGINS)
+		app.use(cors({ origin: settings.CORS_ORIGINS, maxAge: 86_400 }));
+	if (mount) app.use(mount);
+	app.use(pageRouter());
+	app.use(apiHeaders, compression(), buildRouter(apiRoutes()));
+	app.use(unknownPath, sendError);
+	return app;
+};

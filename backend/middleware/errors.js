@@ -1,0 +1,32 @@
+import { isDatabaseDown } from "../config/database.js";
+import { logger } from "../config/logger.js";
+import { ApiError, notFound } from "../errors.js";
+
+const toApiError = error => {
+	if (error instanceof ApiError) return error;
+	if (error.status === 413) {
+		return new ApiError(413, "too_large", `The body is over ${error.limit / 1024} KB.`);
+	}
+	if (error.type === "entity.parse.failed") {
+		return new ApiError(422, "invalid_json", "The body is not a valid JSON object.");
+	}
+	// Express and its body readers mark the caller's other faults in this way.
+	if (error.status >= 400 && error.status < 500)
+		return new ApiError(422, "invalid", error.message);
+
+	logger.error({ err: error }, "a call failed");
+	return isDatabaseDown(error)
+		? new ApiError(503, "database_unavailable", "The service is briefly down. Try again.")
+		: new ApiError(500, "internal", "Something went wrong on our side. Try again.");
+};
+
+export const unknownPath = () => {
+	throw notFound("call or page");
+};
+
+export const sendError = (error, _req, res, next) => {
+	if (res.headersSent) return next(error);
+	const { status, code, message, details } = toApiError(error);
+	if (details.retryAfter) res.set("Retry-After", details.retryAfter);
+	return res.status(status).json({ error: { code, message, ...details } });
+};

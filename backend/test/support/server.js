@@ -1,0 +1,35 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { after } from "node:test";
+import { PASSWORD, createScenes, newPhone } from "../../../e2e/support/client.js";
+import { query } from "../../../e2e/support/postgres.js";
+import { startStack } from "../../../trial/stack.js";
+import { registerOperator } from "../../commands.js";
+
+/** A database of its own on the server in TEST_DATABASE_URL, or nothing for an embedded one. */
+const newDatabaseUrl = async () => {
+	if (!process.env.TEST_DATABASE_URL) return undefined;
+	const url = new URL(process.env.TEST_DATABASE_URL);
+	const name = `test_${randomUUID().replaceAll("-", "")}`;
+	await query(url.href, `CREATE DATABASE ${name}`);
+	url.pathname = name;
+	return url.href;
+};
+
+/** The real backend and stand-ins for one test file, with the scenes to play on them. */
+export const startTestServer = async env => {
+	const stack = await startStack({
+		DATABASE_URL: await newDatabaseUrl(),
+		RATE_LIMIT_SCALE: "1000",
+		LOG_LEVEL: "error",
+		...env,
+	});
+	after(stack.stop);
+	const operator = { phone: newPhone(), password: PASSWORD };
+	await registerOperator({ ...operator, fullName: "Test Operator" });
+	return { ...stack, ...createScenes({ url: stack.url, operator }) };
+};
+
+/** Asserts that a call is refused with this status and, if given, this code. */
+export const assertRefused = (call, status, code) =>
+	assert.rejects(call, { status, ...(code && { code }) });
