@@ -19,6 +19,7 @@ export const messages = {
 	year: "Enter a year with four digits, from 1885 to 2100.",
 	latitude: "Latitude must be a number from -90 to 90, such as 48.5107.",
 	longitude: "Longitude must be a number from -180 to 180, such as 18.9576.",
+	radius: "The radius must be a number of metres from 1 to 20000000.",
 	coordinates: "Enter latitude, then longitude, such as 48.5107, 18.9576.",
 	positionNeeded: "Your location is needed to go available.",
 	vehicleTypes: "Choose at least one vehicle type.",

@@ -2,7 +2,7 @@
 import { createHash } from "node:crypto";
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { createRequire } from "node:module";
-import { dirname, join } from "node:path";
+import { join } from "node:path";
 import { PLACES_DIR } from "../backend/gateways/placeFiles.js";
 import { landFiles } from "./places/land.js";
 import { networkFiles } from "./places/networks.js";
@@ -41,10 +41,9 @@ if (!existsSync(stamp) || readFileSync(stamp, "utf8") !== wanted) {
 		...networkFiles(),
 		...landFiles(),
 	};
+	mkdirSync(PLACES_DIR, { recursive: true });
 	for (const [name, content] of Object.entries(files)) {
-		const path = join(PLACES_DIR, name);
-		mkdirSync(dirname(path), { recursive: true });
-		writeFileSync(path, content);
+		writeFileSync(join(PLACES_DIR, name), content);
 	}
 	// Last, so that an interrupted build is repeated.
 	writeFileSync(stamp, wanted);

@@ -12,8 +12,8 @@ export const PLACE_FILES = {
 	townLabels: "towns.tsv",
 	/** `{ timeZones, countries }`, each mapping a name to `{ lat, lng }`. */
 	regions: "regions.json",
-	/** Served as it is, so it has a folder of its own. */
-	map: "map",
+	/** TopoJSON of `land`, `lakes`, `rivers` and `borders`, with a `.gz` beside it. */
+	land: "land.json",
 };
 
 /**

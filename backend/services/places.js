@@ -1,4 +1,3 @@
-import { join } from "node:path";
 import pluscodes from "pluscodes";
 import { bearingBetween, distanceBetween } from "#rules";
 import { settings } from "../config/settings.js";
@@ -18,8 +17,8 @@ const HIGHEST_PLUS_CODE_LAT = 89.99999;
 
 const MAP_TOWNS = { candidates: 600, shown: 40, gapsPerRadius: 5 };
 
-/** Holds `land.json` and its compressed copy. */
-export const MAP_DIR = join(PLACES_DIR, PLACE_FILES.map);
+/** The path of the world's outlines, as TopoJSON. A gzipped copy ends in `.gz`. */
+export const LAND_FILE = PLACES_DIR + PLACE_FILES.land;
 
 /**
  * One line for any point on Earth: "3 km NE of Town, Region (8FVC9G8F+6X)". Its punctuation
@@ -30,7 +29,10 @@ export const describePlace = ({ lat, lng }) => {
 	const km = Math.round(distanceBetween(town, { lat, lng }) / 1000);
 	const point = Math.round((bearingBetween(town, { lat, lng }) / 360) * COMPASS.length);
 	const offset = km === 0 ? "Near" : `${km} km ${COMPASS[point % COMPASS.length]} of`;
-	const code = pluscodes.encode({ latitude: Math.min(lat, HIGHEST_PLUS_CODE_LAT), longitude: lng });
+	const code = pluscodes.encode({
+		latitude: Math.min(lat, HIGHEST_PLUS_CODE_LAT),
+		longitude: lng,
+	});
 	return `${offset} ${town.name}, ${town.region} (${code})`;
 };
 

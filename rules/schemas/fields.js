@@ -51,7 +51,7 @@ export const latitudeField = degrees(90, messages.latitude);
 export const longitudeField = degrees(180, messages.longitude);
 
 // Coercion would read "" as 0, which is a real coordinate.
-const numberInQuery = (field, message) =>
+export const numberInQuery = (field, message) =>
 	z
 		.string(message)
 		.trim()

@@ -8,6 +8,7 @@ import {
 	choiceField,
 	latitudeField,
 	longitudeField,
+	numberInQuery,
 	objectOf,
 	pointQuerySchema,
 	stringField,
@@ -73,4 +74,11 @@ export const searchQuerySchema = pointQuerySchema.extend({
 
 export const coarsePositionQuerySchema = objectOf({
 	timeZone: stringField(LIMITS.name).optional(),
+});
+
+export const townsQuerySchema = pointQuerySchema.extend({
+	radiusM: numberInQuery(
+		z.number(messages.radius).min(1, messages.radius).max(20_000_000, messages.radius),
+		messages.radius,
+	),
 });

@@ -51,7 +51,7 @@ export const landFiles = () => {
 	};
 	const json = JSON.stringify(topology(shapes, 50_000));
 	return {
-		[`${PLACE_FILES.map}/land.json`]: json,
-		[`${PLACE_FILES.map}/land.json.gz`]: gzipSync(json, { level: 9 }),
+		[PLACE_FILES.land]: json,
+		[`${PLACE_FILES.land}.gz`]: gzipSync(json, { level: 9 }),
 	};
 };
