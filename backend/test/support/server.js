@@ -33,3 +33,23 @@ export const startTestServer = async env => {
 /** Asserts that a call is refused with this status and, if given, this code. */
 export const assertRefused = (call, status, code) =>
 	assert.rejects(call, { status, ...(code && { code }) });
+
+/** The whole answer to one call, for what the callers hide: headers, fields, odd bodies. */
+export const exchange = async (url, { token, json, headers, ...options } = {}) => {
+	const response = await fetch(url, {
+		method: json || options.body ? "POST" : "GET",
+		body: json && JSON.stringify(json),
+		headers: {
+			"content-type": "application/json",
+			...(token && { authorization: `Bearer ${token}` }),
+			...headers,
+		},
+		...options,
+	});
+	const text = await response.text();
+	return {
+		status: response.status,
+		headers: response.headers,
+		body: text && JSON.parse(text),
+	};
+};
