@@ -3,7 +3,7 @@ import { plainNumerals } from "./typing.js";
 
 // Intl's decimals are display habits (0 for HUF or IDR) and differ between phones.
 // Minor units must mean the same here as at the payment service.
-const NO_DECIMALS = "BIF CLP DJF GNF JPY KMF KRW MGA PYG RWF UGX VND VUV XAF XOF XPF";
+const NO_DECIMALS = "BIF CLP DJF GNF IRR JPY KMF KRW MGA PYG RWF UGX VND VUV XAF XOF XPF";
 const THREE_DECIMALS = "BHD IQD JOD KWD LYD OMR TND";
 
 export const currencyDecimals = currency => {

@@ -4,7 +4,12 @@ import { exchange, joinUrl, unexpectedStatus } from "./http.js";
 
 const SERVICE = "The payment service";
 const TIME_LIMIT_MS = 10_000;
-const REJECTIONS = [400, 404, 422];
+
+// A payment that Hyperswitch's own rules block is an error under status 200.
+const REJECTIONS = [200, 400, 402, 404, 422];
+
+// Comes as a 422 while another call holds the same payment.
+const BUSY = "HE_00";
 
 const parse = text => {
 	try {
@@ -41,8 +46,9 @@ export const beginOperation = () => {
 		);
 		const body = parse(text);
 		if (status === 200 && body?.payment_id) return { body };
-		if (REJECTIONS.includes(status) && body?.error?.code)
-			return { rejection: body.error };
-		throw unexpectedStatus(SERVICE, status);
+		const rejection = REJECTIONS.includes(status) && body?.error;
+		if (!rejection?.code) throw unexpectedStatus(SERVICE, status);
+		if (rejection.code === BUSY) throw unsettled(rejection);
+		return { rejection };
 	};
 };

@@ -1,3 +1,6 @@
+import { settings } from "../config/settings.js";
+import { joinUrl } from "./http.js";
+
 const DECLINED = "The card was declined.";
 
 // Every status that is not listed may still change.
@@ -10,30 +13,38 @@ const PAYMENT_STATES = {
 	expired: "failed",
 };
 
-const checkoutUrlOf = ({ status, payment_link, next_action }) => {
-	if (status === "requires_payment_method") return payment_link?.link;
-	if (status === "requires_customer_action") {
-		return next_action?.redirect_to_url ?? payment_link?.link;
-	}
-	return null;
-};
+// A remembered card that could not be used leaves the payment asking for another.
+const statusOf = ({ status, off_session }) =>
+	off_session && status === "requires_payment_method" ? "failed" : status;
 
-const problemOf = (body, fallback) =>
-	body.status === "failed" ? body.error_message || fallback : null;
+// Only the answer to a create carries the link, and that answer can be lost.
+const linkOf = ({ payment_link, merchant_id, payment_id }) =>
+	payment_link?.link ??
+	joinUrl(
+		settings.PAYMENT_PUBLIC_URL || settings.PAYMENT_URL,
+		`/payment_link/${merchant_id}/${payment_id}`,
+	);
+
+const checkoutUrlOf = (status, body) => {
+	if (status === "requires_payment_method") return linkOf(body);
+	if (status !== "requires_customer_action") return null;
+	return body.next_action?.redirect_to_url ?? (body.off_session ? null : linkOf(body));
+};
 
 /**
  * Hyperswitch's payment as ours. `amount` is what was captured once it has succeeded, and
  * `checkoutUrl` is set only while the customer must act. A failed payment can later succeed.
  */
 export const toPayment = body => {
-	const state = PAYMENT_STATES[body.status] ?? "open";
+	const status = statusOf(body);
+	const state = PAYMENT_STATES[status] ?? "open";
 	return {
 		id: body.payment_id,
 		state,
 		amount: state === "succeeded" ? (body.amount_received ?? body.amount) : body.amount,
 		currency: body.currency,
-		checkoutUrl: checkoutUrlOf(body) ?? null,
-		error: problemOf(body, DECLINED),
+		checkoutUrl: checkoutUrlOf(status, body),
+		error: status === "failed" ? body.error_message || DECLINED : null,
 		cardRef: body.payment_method_id ?? null,
 		cardLast4: body.payment_method_data?.card?.last4 ?? null,
 	};
@@ -45,5 +56,5 @@ export const toRefund = body => ({
 	state: ["succeeded", "failed"].includes(body.status) ? body.status : "open",
 	amount: body.amount,
 	currency: body.currency,
-	error: problemOf(body, "The refund failed."),
+	error: body.status === "failed" ? body.error_message || "The refund failed." : null,
 });

@@ -59,7 +59,9 @@ export const paymentApi = ({ bank, faults, apiKey, describe }) => {
 		.post(
 			"/payments",
 			answer(({ body }) =>
-				describe(bank.createPayment(orderOf(read(paymentRequest, body)))),
+				describe(bank.createPayment(orderOf(read(paymentRequest, body))), {
+					isNew: true,
+				}),
 			),
 		)
 		.get(

@@ -1,6 +1,9 @@
 import express from "express";
 import { checkoutPage, noticePage } from "../pages/checkout.js";
 import { isUndecided } from "./bank.js";
+import { MERCHANT_ID } from "./shapes.js";
+
+const PATH = `/payment_link/${MERCHANT_ID}/:id`;
 
 const returnAddress = ({ returnUrl, id, status }) => {
 	const url = new URL(returnUrl);
@@ -13,12 +16,12 @@ const returnAddress = ({ returnUrl, id, status }) => {
 export const checkoutRouter = bank =>
 	express
 		.Router()
-		.get("/:id", ({ params }, response) => {
+		.get(PATH, ({ params }, response) => {
 			const payment = bank.payment(params.id);
 			if (isUndecided(payment)) response.send(checkoutPage(payment));
 			else response.redirect(303, returnAddress(payment));
 		})
-		.post("/:id", express.urlencoded(), ({ params, body }, response) =>
+		.post(PATH, express.urlencoded(), ({ params, body }, response) =>
 			response.redirect(303, returnAddress(bank.checkOut(params.id, body?.outcome))),
 		)
 		.use(({ status = 500, message }, _request, response, _next) =>

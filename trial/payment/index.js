@@ -3,7 +3,7 @@ import { paymentApi } from "./api.js";
 import { openBank } from "./bank.js";
 import { checkoutRouter } from "./checkout.js";
 import { PAYMENT_FAULTS } from "./faults.js";
-import { paymentBody, refundBody } from "./shapes.js";
+import { MERCHANT_ID, paymentBody, refundBody } from "./shapes.js";
 import { openWebhooks } from "./webhooks.js";
 
 /** A payment service that takes no money. `checkoutBase` is where `checkout` is mounted. */
@@ -16,9 +16,10 @@ export const openPaymentStandIn = ({ dataDir, keys, checkoutBase, webhookUrls })
 		urls: webhookUrls,
 	});
 
-	const describe = payment =>
+	const describe = (payment, { isNew = false } = {}) =>
 		paymentBody(payment, {
-			link: `${checkoutBase}/${payment.id}`,
+			link: `${checkoutBase}/payment_link/${MERCHANT_ID}/${payment.id}`,
+			isNew,
 			refunds: bank.refundsOf(payment),
 		});
 	const announce = (kind, record) =>
