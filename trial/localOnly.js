@@ -2,7 +2,8 @@ import { isIP } from "node:net";
 
 // A foreign page can point its own name at this machine, but it cannot borrow these.
 const isOurName = (hostname, publicUrl) =>
-	["localhost", new URL(publicUrl).hostname].includes(hostname) ||
+	hostname === "localhost" ||
+	(publicUrl && hostname === new URL(publicUrl).hostname) ||
 	isIP(hostname.replace(/^\[|\]$/g, "")) > 0;
 
 /** Refuses calls that another site's page makes through the visitor's browser. */
@@ -10,6 +11,6 @@ export const localOnly = publicUrl => (request, response, next) => {
 	const origin = request.get("origin");
 	const sameOrigin = !origin || origin.endsWith(`//${request.get("host")}`);
 	if (sameOrigin && isOurName(request.hostname ?? "", publicUrl)) return next();
-	const message = `The trial answers only its own pages. Open ${publicUrl}/.`;
+	const message = "The trial answers only its own pages, at the address that it printed.";
 	response.status(403).json({ error: { code: "forbidden", message } });
 };

@@ -1,20 +1,14 @@
 import { mkdtemp, rm } from "node:fs/promises";
-import { isIPv6 } from "node:net";
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 import express from "express";
 import getPort from "get-port";
 import { startServer } from "../backend/server.js";
+import { localUrl, LOOPBACK } from "./addresses.js";
 import { copyEmptyDatabase, startDatabase } from "./database.js";
 import { lockDataDir } from "./lock.js";
 import { startStandIns } from "./standIns.js";
-
-const LOOPBACK = "127.0.0.1";
-
-const localAddress = (host, port) => {
-	const reachable = ["0.0.0.0", "::"].includes(host) ? LOOPBACK : host;
-	return `http://${isIPv6(reachable) ? `[${reachable}]` : reachable}:${port}`;
-};
+import { scheduleUpkeep } from "./upkeep.js";
 
 const assemble = async (given, mount, onStop) => {
 	const dataDir = resolve(given.DATA_DIR ?? (await mkdtemp(join(tmpdir(), "roadside-"))));
@@ -33,7 +27,7 @@ const assemble = async (given, mount, onStop) => {
 	const { HOST = LOOPBACK } = given;
 	const PORT =
 		given.PORT && given.PORT !== "0" ? given.PORT : await getPort({ host: HOST });
-	const url = localAddress(HOST, PORT);
+	const url = localUrl(HOST, PORT);
 	const { PUBLIC_URL = url } = given;
 	const standIns = await startStandIns({
 		dataDir,
@@ -49,6 +43,7 @@ const assemble = async (given, mount, onStop) => {
 		mount: express.Router().use([standIns.router, mount].filter(Boolean)),
 	});
 	onStop(server.stop);
+	if (databaseEnv) onStop(scheduleUpkeep());
 	return { url, env, payments: standIns.payments, sms: standIns.sms };
 };
 

@@ -1,14 +1,11 @@
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import getPort from "get-port";
 import { startStandIns } from "../../trial/standIns.js";
 import { startPostgres } from "./postgres.js";
-import { launch } from "./processes.js";
+import { freePort, launch } from "./processes.js";
 
 const COMMAND = join(import.meta.dirname, "../../cli/roadside.js");
-
-export const freePort = () => getPort({ host: "127.0.0.1" });
 
 export const isHealthy = async url => (await fetch(`${url}/health`)).ok;
 

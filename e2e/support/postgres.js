@@ -2,9 +2,8 @@ import { randomUUID } from "node:crypto";
 import { chown, mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import getPort from "get-port";
 import pg from "pg";
-import { launch, run } from "./processes.js";
+import { freePort, launch, run } from "./processes.js";
 
 /** The path of one of PostgreSQL's programs. POSTGRES_BIN names their folder. */
 export const postgresProgram = async name =>
@@ -41,7 +40,7 @@ export const startPostgres = async ({ settings = {} } = {}) => {
 		"-D data -U postgres -A scram-sha-256 --pwfile password -E UTF8 --no-locale";
 	await run(await postgresProgram("initdb"), [...setUp.split(" "), "--no-sync"], options);
 
-	const port = await getPort({ host: "127.0.0.1" });
+	const port = await freePort();
 	const urlOf = name => `postgres://postgres:${password}@127.0.0.1:${port}/${name}`;
 	const url = urlOf("postgres");
 	const flags = Object.entries({

@@ -1,6 +1,7 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
+import getPort from "get-port";
 
 const KEPT_OUTPUT = 200_000;
 const running = new Map();
@@ -8,6 +9,8 @@ const running = new Map();
 process.on("exit", () => {
 	for (const [child, signal] of running) child.kill(signal);
 });
+
+export const freePort = () => getPort({ host: "127.0.0.1" });
 
 /** Polls until `check` gives something truthy, and gives that. A throw counts as not yet. */
 export const eventually = async (what, check, { timeoutMs = 60_000 } = {}) => {

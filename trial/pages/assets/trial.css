@@ -2,6 +2,7 @@
 	color-scheme: light dark;
 	--page: #f0ede7;
 	--card: #ffffff;
+	--input: #f7f4ef;
 	--text: #1b1916;
 	--muted: #6d6359;
 	--border: #e2ddd6;
@@ -18,6 +19,7 @@
 	:root {
 		--page: #060b18;
 		--card: #0d1424;
+		--input: #0a1020;
 		--text: #ffffff;
 		--muted: #8a9ab5;
 		--border: #ffffff12;
@@ -32,6 +34,7 @@
 * {
 	box-sizing: border-box;
 	margin: 0;
+	padding: 0;
 }
 
 body {
@@ -45,7 +48,8 @@ body {
 
 main,
 form,
-section {
+ol,
+.card {
 	display: grid;
 	grid-template-columns: minmax(0, 1fr);
 	gap: 12px;
@@ -64,9 +68,19 @@ h1 {
 	line-height: 1.1;
 }
 
-.card {
-	gap: 8px;
-	padding: 20px;
+h2 {
+	margin-top: 12px;
+}
+
+h3 {
+	font-size: 16px;
+}
+
+.card,
+.card-text {
+	gap: 6px;
+	overflow-wrap: anywhere;
+	padding: 16px;
 	border: 1px solid var(--border);
 	border-radius: 20px;
 	background: var(--card);
@@ -149,4 +163,26 @@ button,
 	background: none;
 	color: var(--blue);
 	font-size: 14px;
+}
+
+.pair {
+	display: grid;
+	grid-template-columns: repeat(auto-fit, minmax(130px, 1fr));
+	gap: 8px;
+	margin-top: 4px;
+}
+
+.copy {
+	justify-items: start;
+	padding: 8px 12px;
+	border-color: var(--border);
+	border-radius: 14px;
+	background: var(--input);
+	color: var(--text);
+	font-size: 15px;
+	user-select: text;
+}
+
+code {
+	font-family: ui-monospace, monospace;
 }

@@ -1,0 +1,30 @@
+const TIME_LIMIT_MS = 15_000;
+
+/** One call to the public API. A refusal throws, with its `status` and `code`. */
+export const callApi = async (url, method, path, { token, body } = {}) => {
+	const response = await fetch(`${url}${path}`, {
+		method,
+		headers: {
+			"content-type": "application/json",
+			...(token && { authorization: `Bearer ${token}` }),
+		},
+		body: method === "GET" ? undefined : JSON.stringify(body ?? {}),
+		signal: AbortSignal.timeout(TIME_LIMIT_MS),
+	});
+	const text = await response.text();
+	const answer = text ? JSON.parse(text) : null;
+	if (response.ok) return answer;
+	const { code, message } = answer?.error ?? {};
+	const error = new Error(`${method} ${path.split("?")[0]}: ${message}`);
+	throw Object.assign(error, { status: response.status, code });
+};
+
+/** Makes an account as a person would, reading the code from the SMS stand-in. */
+export const signUp = async ({ url, sms }, account) => {
+	const started = await callApi(url, "POST", "/auth/sign-up", { body: account });
+	const [code] = sms.inbox(started.phone).at(-1).text.match(/\d{6}/);
+	return callApi(url, "POST", "/auth/verify", { body: { ...started, code } });
+};
+
+export const signIn = ({ url }, { phone, password }) =>
+	callApi(url, "POST", "/auth/sign-in", { body: { phone, password } });
