@@ -28,9 +28,19 @@ export const day = palette(false, {
 	blue: "#155AD9",
 	green: "#096B4B",
 	amber: "#8F5700",
+	star: "#C97A00",
 	red: "#B8241A",
 	shade: withAlpha("#5C4A3A", 0.08),
 	scrim: withAlpha("#1B1916", 0.45),
+	map: {
+		land: "#F0EDE7",
+		water: "#D9E8F7",
+		shore: "#C3D7EC",
+		border: "#B9AFA3",
+		tag: "#FFFFFF",
+		tagEdge: "#D5CEC4",
+		guess: "#C77700",
+	},
 });
 
 export const night = palette(true, {
@@ -45,7 +55,17 @@ export const night = palette(true, {
 	blue: "#60A5FA",
 	green: "#34D399",
 	amber: "#F59E0B",
+	star: "#F59E0B",
 	red: "#F87171",
 	shade: withAlpha("#000000", 0.25),
 	scrim: withAlpha("#000000", 0.65),
+	map: {
+		land: "#131D33",
+		water: "#060B18",
+		shore: "#22304F",
+		border: "#46567A",
+		tag: "#263452",
+		tagEdge: "#46567A",
+		guess: "#C77700",
+	},
 });

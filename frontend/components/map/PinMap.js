@@ -1,0 +1,142 @@
+import { useMemo, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import MapView, { Circle, Marker } from "react-native-maps";
+import { useTheme } from "../../theme";
+import { unwrap } from "./geometry";
+import { layOut, PIN } from "./layOut";
+import { layerOf, MarkerMark, PIN_LAYER, PinMark } from "./marks";
+import { useCamera } from "./useCamera";
+
+const NONE = [];
+const LEAST_SPAN_M = 800;
+// Room for the marks at the edge of the frame.
+const MARGIN = 1.5;
+const CENTRED = { x: 0.5, y: 0.5 };
+
+const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: unwrap(lng, 0) });
+
+const toRegion = box => ({
+	...toCoordinate(box),
+	latitudeDelta: Math.min(box.latSpan * MARGIN, 2 * (89 - Math.abs(box.lat))),
+	longitudeDelta: Math.min(box.lngSpan * MARGIN, 359),
+});
+
+/**
+ * A map with a `pin`, which `onMovePin` makes movable by drag and tap, and `markers`:
+ * `{ id, lat, lng, label | icon, chosen?, faded? }`. `ringM` and `accuracyM` draw circles round
+ * the pin. `frame` is the points to show (see `useCamera`), `inset` the `{ top, bottom }` pixels
+ * that other things cover, and `still` turns gestures off. `label` is for screen readers.
+ */
+export const PinMap = ({
+	pin,
+	rough,
+	markers = NONE,
+	ringM,
+	accuracyM,
+	frame,
+	inset,
+	still,
+	label,
+	onMovePin,
+	onPressMarker,
+	style,
+}) => {
+	const { colors, tones, dark } = useTheme();
+	const map = useRef(null);
+	const [loaded, setLoaded] = useState(false);
+	const [width, setWidth] = useState(0);
+	const [lngSpan, setLngSpan] = useState(null);
+	const ready = loaded && width > 0;
+	const { box, place } = useCamera({
+		...{ pin, markers, frame, onMovePin, ready },
+		leastSpanM: LEAST_SPAN_M,
+		show: next => map.current.animateToRegion(toRegion(next), 350),
+	});
+	const [initialRegion] = useState(() => toRegion(box));
+
+	const pixelsPerDegree = width / (lngSpan ?? toRegion(box).longitudeDelta);
+	const shown = useMemo(
+		() => layOut({ pin, markers, pixelsPerDegree }).markers,
+		[pin, markers, pixelsPerDegree],
+	);
+
+	// A tap on a marker reaches the map as well.
+	const placeAt = ({ nativeEvent: { action, coordinate } }) => {
+		if (action !== "marker-press") place(coordinate.latitude, coordinate.longitude);
+	};
+	const centre = toCoordinate(pin);
+
+	return (
+		<View
+			accessible
+			role="img"
+			aria-label={label}
+			pointerEvents={still ? "none" : "auto"}
+			onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+			style={[styles.frame, { backgroundColor: colors.map.land }, style]}
+		>
+			<MapView
+				ref={map}
+				style={StyleSheet.absoluteFill}
+				initialRegion={initialRegion}
+				mapPadding={
+					ready ? { top: 0, right: 0, bottom: 0, left: 0, ...inset } : undefined
+				}
+				userInterfaceStyle={dark ? "dark" : "light"}
+				rotateEnabled={false}
+				pitchEnabled={false}
+				toolbarEnabled={false}
+				moveOnMarkerPress={false}
+				onMapReady={() => setLoaded(true)}
+				onRegionChangeComplete={region => setLngSpan(Math.abs(region.longitudeDelta))}
+				onPress={onMovePin && placeAt}
+			>
+				{Boolean(ringM) && (
+					<Circle
+						center={centre}
+						radius={ringM}
+						strokeWidth={1.5}
+						strokeColor={colors.blue}
+					/>
+				)}
+				{Boolean(accuracyM) && (
+					<Circle
+						center={centre}
+						radius={accuracyM}
+						strokeColor={tones.blue.edge}
+						fillColor={tones.blue.tint}
+					/>
+				)}
+				{shown.map(marker => (
+					<Marker
+						// Android keeps a picture of a marker, which a new key has it take again.
+						key={[marker.id, marker.form, marker.label, marker.chosen, dark].join()}
+						coordinate={toCoordinate(marker)}
+						anchor={CENTRED}
+						zIndex={layerOf(marker)}
+						stopPropagation
+						onPress={() => onPressMarker?.(marker.id)}
+					>
+						<MarkerMark {...marker} />
+					</Marker>
+				))}
+				<Marker
+					key={`pin ${rough}`}
+					identifier="pin"
+					coordinate={centre}
+					centerOffset={{ x: 0, y: -PIN.height / 2 }}
+					zIndex={PIN_LAYER}
+					stopPropagation
+					draggable={Boolean(onMovePin)}
+					onDragEnd={placeAt}
+				>
+					<PinMark rough={rough} />
+				</Marker>
+			</MapView>
+		</View>
+	);
+};
+
+const styles = StyleSheet.create({
+	frame: { overflow: "hidden" },
+});

@@ -1,0 +1,51 @@
+// expo-location's web watch takes the browser's watch id for its own and drops the fixes
+// once the two differ, so the browser is asked directly.
+
+/** A page cannot open the browser's settings. */
+export const CAN_OPEN_SETTINGS = false;
+
+const ACCESS = { granted: "granted", prompt: "askable", denied: "denied" };
+
+// Safari goes on answering "prompt" after the user has chosen.
+let answer;
+
+const toFix = ({ coords, timestamp }) => ({
+	lat: coords.latitude,
+	lng: coords.longitude,
+	accuracyM: coords.accuracy,
+	takenAt: timestamp,
+});
+
+const position = options =>
+	new Promise((resolve, reject) => {
+		navigator.geolocation.getCurrentPosition(resolve, reject, options);
+	});
+
+const HELD = { maximumAge: Infinity, timeout: 1 };
+
+export const readAccess = async () => {
+	const { state } = await navigator.permissions.query({ name: "geolocation" });
+	return (state === "prompt" && answer) || ACCESS[state];
+};
+
+// The timeout starts only once the prompt is answered, so this waits for the user alone.
+export const askAccess = async () => {
+	answer = await position(HELD).then(
+		() => "granted",
+		error => (error.code === error.PERMISSION_DENIED ? "denied" : "granted"),
+	);
+	return answer;
+};
+
+export const openLocationSettings = async () => {};
+
+export const readLastFix = () => position(HELD).then(toFix, () => null);
+
+export const watchFixes = (onFix, onFail) => {
+	const id = navigator.geolocation.watchPosition(
+		location => onFix(toFix(location)),
+		() => onFail?.(),
+		{ enableHighAccuracy: true, maximumAge: 10_000 },
+	);
+	return () => navigator.geolocation.clearWatch(id);
+};

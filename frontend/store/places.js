@@ -1,0 +1,29 @@
+import { api } from "./api";
+
+/** Places do not change: each answer is fetched once. */
+export const ONCE = { refetchOnMountOrArgChange: false, refetchOnFocus: false };
+
+export const {
+	useGetAddressQuery,
+	useGetCoarsePositionQuery,
+	useGetLandQuery,
+	useGetTownsQuery,
+} = api.injectEndpoints({
+	endpoints: build => ({
+		getAddress: build.query({
+			query: ({ lat, lng }) => ({ url: "/address", params: { lat, lng } }),
+			transformResponse: answer => answer.address,
+		}),
+		getCoarsePosition: build.query({
+			query: () => ({
+				url: "/coarse-position",
+				params: { timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone },
+			}),
+		}),
+		getLand: build.query({ query: () => "/map/land.json", keepUnusedDataFor: 3600 }),
+		getTowns: build.query({
+			query: params => ({ url: "/map/towns", params }),
+			transformResponse: page => page.items,
+		}),
+	}),
+});
