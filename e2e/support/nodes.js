@@ -2,6 +2,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { startStandIns } from "../../trial/standIns.js";
+import { newPhone, PASSWORD } from "./client.js";
 import { startPostgres } from "./postgres.js";
 import { freePort, launch } from "./processes.js";
 
@@ -16,6 +17,18 @@ export const roadside = (args, env, { command = COMMAND, ...options } = {}) =>
 		env: { PATH: process.env.PATH, ...env },
 		...options,
 	});
+
+/** Makes an operator with the real command, and gives `{ phone, password }`. */
+export const addOperator = async (
+	env,
+	{ phone = newPhone(), password = PASSWORD } = {},
+) => {
+	const args = ["create-operator", "--name", "Test Operator", "--phone", phone];
+	const { stdin, exited, output } = roadside(args, env, { stdio: "pipe" });
+	stdin.end(`${password}\n`);
+	if ((await exited) !== 0) throw new Error(output());
+	return { phone, password };
+};
 
 /** A real `roadside serve` process. `command` runs another copy's cli/roadside.js. */
 export const startNode = async (env, options) => {
@@ -45,6 +58,7 @@ export const startNode = async (env, options) => {
  * `count` nodes on one PostgreSQL, with the stand-ins in this process and webhooks dealt
  * to the nodes in turn. A cluster is started unless `env` has a DATABASE_URL; `settings`
  * are its settings. `standInsUrl` serves /trial/sms, /trial/ledger and the checkout page.
+ * With a PUBLIC_URL in `env`, webhooks go there instead.
  */
 export const startCluster = async ({
 	count = 2,
@@ -58,7 +72,9 @@ export const startCluster = async ({
 	const urls = ports.map(port => `http://127.0.0.1:${port}`);
 	const standIns = await startStandIns({
 		dataDir,
-		webhookUrls: urls.map(url => `${url}/webhooks/payment`),
+		webhookUrls: (given.PUBLIC_URL ? [given.PUBLIC_URL] : urls).map(
+			url => `${url}/webhooks/payment`,
+		),
 	});
 	const env = {
 		...standIns.env,
