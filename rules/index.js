@@ -4,6 +4,7 @@ export * from "./messages.js";
 export * from "./money.js";
 export * from "./schemas/accounts.js";
 export * from "./schemas/fields.js";
+export * from "./schemas/operator.js";
 export * from "./schemas/providers.js";
 export * from "./schemas/requests.js";
 export * from "./schemas/vehicles.js";

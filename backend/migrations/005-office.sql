@@ -12,11 +12,14 @@ CREATE TABLE cases (
 CREATE INDEX ON cases (request_id);
 CREATE UNIQUE INDEX one_open_case_per_cause ON cases (request_id, kind, opened_by)
 	NULLS NOT DISTINCT WHERE closed_at IS NULL;
+CREATE INDEX ON cases (id) WHERE closed_at IS NULL;
 
 CREATE TABLE operator_actions (
 	id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
 	operator_id uuid NOT NULL REFERENCES users,
-	action text NOT NULL,
+	action text NOT NULL CHECK (action IN (
+		'approve', 'turn_down', 'suspend', 'reinstate', 'cancel', 'refund', 'dismiss'
+	)),
 	provider_id uuid REFERENCES provider_profiles,
 	request_id uuid REFERENCES service_requests,
 	reason text,
@@ -24,3 +27,12 @@ CREATE TABLE operator_actions (
 );
 CREATE INDEX ON operator_actions (provider_id);
 CREATE INDEX ON operator_actions (request_id);
+
+-- For the operator's lists. The status index leaves out the statuses of a job that goes well,
+-- so its moves write nothing there: open requests have their own, and most others are completed.
+CREATE INDEX ON service_requests (status, serial)
+	WHERE status IN ('refused', 'expired', 'cancelled', 'refunded');
+CREATE INDEX ON service_requests (replace(vehicle ->> 'plate', '-', ''), serial);
+CREATE INDEX ON notifications (request_id);
+CREATE INDEX ON provider_profiles (created_at, user_id);
+CREATE INDEX ON provider_profiles (status, created_at, user_id) WHERE status <> 'approved';

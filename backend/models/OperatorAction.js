@@ -1,11 +1,20 @@
-import { DATE, TEXT, UUID, defineModel, serialKey } from "./define.js";
+import { sql } from "../config/database.js";
 
-export const OperatorAction = defineModel("operator_actions", {
-	id: serialKey(),
-	operatorId: UUID,
-	action: TEXT,
-	providerId: UUID,
-	requestId: UUID,
-	reason: TEXT,
-	createdAt: DATE,
-});
+/** Records what an operator did to a provider or to a request, and why. */
+export const insertAction = (operator, { action, providerId, requestId, reason }) =>
+	sql(
+		`INSERT INTO operator_actions (operator_id, action, provider_id, request_id, reason)
+		VALUES ($1, $2, $3, $4, $5)`,
+		[operator.id, action, providerId, requestId, reason],
+	);
+
+const listActionsBy = column => id =>
+	sql(
+		`SELECT id, action, reason, created_at, operator_id,
+			(SELECT full_name FROM users WHERE id = operator_id) AS operator_name
+		FROM operator_actions WHERE ${column} = $1 ORDER BY id`,
+		[id],
+	);
+
+export const listActionsOnProvider = listActionsBy("provider_id");
+export const listActionsOnRequest = listActionsBy("request_id");

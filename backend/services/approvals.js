@@ -1,20 +1,36 @@
 import { inTransaction } from "../config/database.js";
-import { notFound } from "../errors.js";
-import { OperatorAction } from "../models/OperatorAction.js";
+import { conflict, notFound } from "../errors.js";
+import { insertAction } from "../models/OperatorAction.js";
 import { lockProvider } from "../models/ProviderProfile.js";
 import { refuseUnanswered } from "./lifecycle.js";
-import { readProfile } from "./providers.js";
 
-const STATUS_AFTER = { approve: "approved", suspend: "suspended" };
+const DECISIONS = {
+	approve: { status: "approved", notFrom: [] },
+	turn_down: { status: "pending", notFrom: ["approved", "suspended"] },
+	suspend: { status: "suspended", notFrom: [] },
+	reinstate: { status: "approved", notFrom: ["pending"] },
+};
 
-/** Suspension refunds the requests that wait on the provider; a job in hand goes on. */
+/**
+ * A decision that changes nothing is not recorded. The provider reads the reason unless they
+ * are approved. Suspension refunds the requests that wait on them; a job in hand goes on.
+ */
 export const decideOnProvider = (operator, providerId, action, reason = null) =>
 	inTransaction(async () => {
 		const profile = await lockProvider(providerId);
 		if (!profile) throw notFound("provider");
-		const status = STATUS_AFTER[action];
-		await profile.update({ status, statusReason: status === "approved" ? null : reason });
+		const { status, notFrom } = DECISIONS[action];
+		if (notFrom.includes(profile.status)) {
+			throw conflict(
+				"wrong_status",
+				`This is not possible: the provider is ${profile.status}.`,
+			);
+		}
+		const statusReason = status === "approved" ? null : reason;
+		const hasNewReason = statusReason && statusReason !== profile.statusReason;
+		if (status === profile.status && !hasNewReason) return;
+
+		await profile.update({ status, statusReason });
 		if (status === "suspended") await refuseUnanswered(providerId, "suspended");
-		await OperatorAction.create({ operatorId: operator.id, action, providerId, reason });
-		return readProfile(providerId);
+		await insertAction(operator, { action, providerId, reason });
 	});

@@ -1,0 +1,230 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { afterEach, test } from "node:test";
+import { LIMITS } from "#rules";
+import { checkOut } from "../../e2e/support/client.js";
+import { sql } from "../config/database.js";
+import { openCase } from "../models/Case.js";
+import { keepHouse } from "../services/housekeeping.js";
+import { assertRefused, startTestServer } from "./support/server.js";
+
+const app = await startTestServer();
+const operator = await app.operator();
+
+afterEach(() => app.payments.setFaults({}));
+
+const jobAt = async status => {
+	const [customer, provider] = [await app.customer(), await app.provider()];
+	const { id } = await (status === "awaiting_payment"
+		? app.book(customer, provider)
+		: app.requestAt(status, customer, provider));
+	const kindsFor = async person =>
+		(await person.get("/notifications")).items.map(({ kind }) => kind);
+	return {
+		id,
+		customer,
+		provider,
+		path: `/requests/${id}`,
+		act: (action, reason = "Agreed by phone") =>
+			operator.post(`/operator/requests/${id}/${action}`, { reason }),
+		record: () => operator.get(`/operator/requests/${id}`),
+		queued: async (query = "") =>
+			(await operator.get(`/operator/cases${query}`)).items.filter(
+				({ requestId }) => requestId === id,
+			),
+		/** How often the customer and the provider have been told `kind`. */
+		told: kind =>
+			Promise.all(
+				[customer, provider].map(
+					async person => (await kindsFor(person)).filter(sent => sent === kind).length,
+				),
+			),
+		money: () =>
+			app.payments
+				.ledger()
+				.filter(({ requestId }) => requestId === id)
+				.map(({ charged, refunded }) => [charged, refunded]),
+	};
+};
+
+const dismiss = ({ id }, note) =>
+	operator.post(`/operator/cases/${id}/dismiss`, { note });
+
+const thrice = call => Promise.all([call(), call(), call()]);
+
+test("cancelling an accepted job refunds it once and closes its cases", async () => {
+	const job = await jobAt("accepted");
+	await job.customer.post(`${job.path}/cancel`, { reason: "It started again" });
+	await job.provider.post(`${job.path}/report`, { reason: "Nobody is here" });
+	assert.deepEqual(
+		(await job.queued()).map(entry => [entry.kind, entry.openedBy.role, entry.reason]),
+		[
+			["cancellation", "customer", "It started again"],
+			["dispute", "provider", "Nobody is here"],
+		],
+	);
+	const [dispute, ...others] = await job.queued("?kind=dispute");
+	assert.deepEqual([dispute.request.customer.phone, others], [job.customer.phone, []]);
+
+	await thrice(() => job.act("cancel"));
+	const request = await app.until(job.customer, job, "refunded");
+	const { actions, moves } = await job.act("cancel", "Once more");
+
+	assert.deepEqual(
+		[request.cancelReason, request.case.note],
+		["operator", "Agreed by phone"],
+	);
+	assert.deepEqual(job.money(), [[10_000, 10_000]]);
+	assert.deepEqual(await job.queued(), []);
+	assert.deepEqual(await job.told("cancelled"), [1, 1]);
+	assert.deepEqual([actions.length, moves.at(-2).actorName], [1, "Test Operator"]);
+	assert.equal((await job.provider.get("/provider/profile")).hiddenBecause, null);
+	assert.equal((await job.provider.get("/wallet")).total, 0);
+});
+
+test("money that lands after an operator's cancel goes back unannounced", async () => {
+	const job = await jobAt("awaiting_payment");
+	const { checkoutUrl } = await job.customer.post(`${job.path}/pay`);
+	await checkOut(checkoutUrl, "process");
+	await job.act("cancel");
+	await checkOut(checkoutUrl);
+
+	await app.until(job.customer, job, "refunded");
+	assert.deepEqual(job.money(), [[10_000, 10_000]]);
+	assert.deepEqual((await job.provider.get("/notifications")).items, []);
+});
+
+test("of a cancel and a completion at once, one wins", async () => {
+	const job = await jobAt("arrived");
+	const [cancel, complete] = await Promise.allSettled([
+		job.act("cancel"),
+		job.provider.post(`${job.path}/complete`),
+	]);
+	assert.equal((cancel.reason ?? complete.reason).code, "wrong_status");
+
+	const { actions, refunds, walletEntries } = await job.record();
+	assert.deepEqual(
+		[actions.length, refunds.length, walletEntries.length],
+		cancel.value ? [1, 1, 0] : [0, 0, 1],
+	);
+	assert.notEqual(cancel.status, complete.status);
+});
+
+test("a completed job's earning is reversed only once its refund is confirmed", async () => {
+	const job = await jobAt("completed");
+	const total = async () => (await job.provider.get("/wallet")).total;
+	await job.customer.post(`${job.path}/report`, { reason: "The wheel is loose" });
+	app.payments.setFaults({ failRefund: true });
+
+	for (const { status, refundState } of await thrice(() => job.act("refund")))
+		assert.deepEqual([status, refundState], ["completed", "pending"]);
+	assert.equal(await total(), 9000);
+	assert.deepEqual(await job.queued(), []);
+	assert.deepEqual(await job.told("case_closed"), [1, 1]);
+
+	app.payments.setFaults({});
+	await app.until(job.customer, job, "refunded");
+	assert.equal((await job.act("refund")).actions.length, 1);
+	assert.equal(await total(), 0);
+	assert.deepEqual(job.money(), [[10_000, 10_000]]);
+	assert.deepEqual(await job.told("refunded"), [1, 1]);
+});
+
+test("a refund with no case open tells nobody of a case", async () => {
+	const job = await jobAt("completed");
+	await job.act("refund");
+	assert.deepEqual(await job.told("case_closed"), [0, 0]);
+});
+
+test("an action needs a known request, a fitting status and its reason", async () => {
+	const [accepted, completed] = [await jobAt("accepted"), await jobAt("completed")];
+	await assertRefused(accepted.act("refund"), 409, "wrong_status");
+	await assertRefused(completed.act("cancel"), 409, "wrong_status");
+	await assertRefused(accepted.act("cancel", " "), 422);
+	await assertRefused(completed.act("refund", "x".repeat(LIMITS.note + 1)), 422);
+	await assertRefused(
+		operator.post(`/operator/requests/${randomUUID()}/cancel`, { reason: "Why not" }),
+		404,
+	);
+	for (const id of ["999999", "x"]) await assertRefused(dismiss({ id }, "No"), 404);
+	await assertRefused(dismiss({ id: "1" }), 422);
+
+	for (const job of [accepted, completed]) {
+		const { actions, refunds } = await job.record();
+		assert.deepEqual([actions, refunds], [[], []]);
+	}
+});
+
+test("a dismissal closes one case, tells both parties once, and the job goes on", async () => {
+	const job = await jobAt("accepted");
+	await job.customer.post(`${job.path}/cancel`);
+	await job.provider.post(`${job.path}/report`, { reason: "No answer" });
+	const [first, second] = await job.queued();
+
+	await thrice(() => dismiss(first, "They are two minutes away"));
+	assert.deepEqual(await job.told("case_closed"), [1, 1]);
+	assert.deepEqual(await job.queued().then(open => open.map(({ id }) => id)), [
+		second.id,
+	]);
+
+	await dismiss(second, "They have spoken");
+	const { status, actions } = await dismiss(second, "Too late to count");
+	assert.deepEqual(
+		[status, actions.map(({ reason }) => reason)],
+		["accepted", ["They are two minutes away", "They have spoken"]],
+	);
+	for (const party of [job.customer, job.provider]) {
+		assert.deepEqual((await party.get(job.path)).case, {
+			kind: "dispute",
+			status: "closed",
+			note: "They have spoken",
+		});
+	}
+});
+
+test("a job stuck for three hours joins the queue, and rests once dismissed", async () => {
+	const job = await jobAt("accepted");
+	const queuedAfter = async minutes => {
+		await sql(
+			"UPDATE service_requests SET accepted_at = now() - make_interval(mins => $2) WHERE id = $1",
+			[job.id, minutes],
+		);
+		await keepHouse();
+		return job.queued();
+	};
+	assert.deepEqual(await queuedAfter(179), []);
+	const [stuck] = await queuedAfter(181);
+	assert.deepEqual([stuck.kind, stuck.openedBy], ["stuck", null]);
+
+	await dismiss(stuck, "A long tow");
+	assert.deepEqual(await queuedAfter(181), []);
+});
+
+test("a provider hears of no case on a request that they never saw", async () => {
+	const job = await jobAt("awaiting_payment");
+	await openCase({ requestId: job.id, kind: "refund_failed", reason: "Card closed" });
+	await job.act("cancel");
+
+	const [failedRefund] = await job.queued();
+	await dismiss(failedRefund, "We have written to your bank");
+	assert.deepEqual(await job.told("case_closed"), [1, 0]);
+});
+
+test("the queue pages from the oldest case", async () => {
+	const [customer, provider] = [await app.customer(), await app.provider()];
+	const opened = [];
+	while (opened.length <= LIMITS.pageSize) {
+		const { id } = await app.book(customer, provider);
+		await openCase({ requestId: id, kind: "refund_failed" });
+		opened.push(id);
+	}
+	const path = "/operator/cases?kind=refund_failed";
+	const first = await operator.get(path);
+	const second = await operator.get(`${path}&cursor=${first.nextCursor}`);
+
+	assert.equal(second.nextCursor, null);
+	assert.deepEqual(
+		[...first.items, ...second.items].map(({ request }) => request.id),
+		opened,
+	);
+});
