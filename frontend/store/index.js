@@ -4,10 +4,18 @@ import { saveOfflineCopy } from "../services/offlineCopy";
 import { api } from "./api";
 import { configApi } from "./config";
 import { connectionSlice, followDevice } from "./connection";
+import { pushSlice } from "./push";
+import { serverClockSlice } from "./serverClock";
 import { endSession, restoreSession, sessionEnded, sessionSlice } from "./session";
 import { vehiclesApi } from "./vehicles";
 
-const slices = combineSlices(api, connectionSlice, sessionSlice);
+const slices = combineSlices(
+	api,
+	connectionSlice,
+	pushSlice,
+	serverClockSlice,
+	sessionSlice,
+);
 
 // Every slice but these two starts afresh when a session ends; the API's is reset next.
 const reducer = (state, action) =>
@@ -47,6 +55,7 @@ export const startStore = ({ dispatch }) => {
 	const stops = [
 		dispatch(followDevice()),
 		onDeadToken(() => dispatch(endSession({ expired: true }))),
+		() => dispatch(api.util.resetApiState()),
 	];
 	dispatch(restoreSession());
 	return () => stops.forEach(stop => stop());

@@ -1,0 +1,65 @@
+import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
+import { AppState } from "react-native";
+import { showToast, STATUS_EMBLEMS } from "../components";
+import { watchForeground } from "../services/connectivity";
+
+const { Success, Warning, Error: Failure } = NotificationFeedbackType;
+
+// `holdMs` is how long a toast has the screen to itself, and `staysMs` how long if none follows.
+const PLAIN = { haptic: Success, holdMs: 1500, staysMs: 3000 };
+const ANSWER = { holdMs: 3000, staysMs: 5000 };
+const MANNERS = {
+	new_request: { icon: "bell", tone: "amber", haptic: Warning, staysMs: 10_000 },
+	accepted: { ...ANSWER, icon: "checkCircle", tone: "green" },
+	refused: { ...ANSWER, haptic: Failure },
+	expired: { ...ANSWER, haptic: Failure },
+	cancelled: { ...ANSWER, haptic: Warning },
+	case_closed: { ...ANSWER, icon: "flag", tone: "blue" },
+};
+
+/** Ends early if the app leaves the front, where Android stops timers. */
+const hold = ms =>
+	new Promise(resolve => {
+		const end = () => {
+			clearTimeout(timer);
+			stopWatching();
+			resolve();
+		};
+		const timer = setTimeout(end, ms);
+		const stopWatching = watchForeground(end);
+	});
+
+/**
+ * Shows news as a toast with a haptic, each after the last has had its time. `show` resolves
+ * to false if the app is not in front, or `stop` has been called.
+ */
+export const createNewsToasts = onPress => {
+	let freeAt = 0;
+	let stopped = false;
+	const canShow = () => !stopped && AppState.currentState === "active";
+
+	return {
+		show: async news => {
+			if (canShow() && freeAt > Date.now()) await hold(freeAt - Date.now());
+			if (!canShow()) return false;
+
+			const { title, message, kind } = news;
+			const { icon, tone, haptic, holdMs, staysMs } = {
+				...PLAIN,
+				...STATUS_EMBLEMS[kind],
+				...MANNERS[kind],
+			};
+			showToast({
+				...{ title, message, icon, tone },
+				visibilityTime: staysMs,
+				onPress: () => onPress(news),
+			});
+			notificationAsync(haptic).catch(() => {});
+			freeAt = Date.now() + holdMs;
+			return true;
+		},
+		stop: () => {
+			stopped = true;
+		},
+	};
+};

@@ -1,0 +1,70 @@
+import { BUSY_STATUSES, reasonSchema } from "@roadside/rules";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Banner, Button, ConfirmDialog, Input } from "../../components";
+import { useForm } from "../../hooks/useForm";
+import { useSession } from "../../hooks/useSession";
+import { useReportProblemMutation } from "../../store/requests";
+
+const REPORTABLE = [...BUSY_STATUSES, "completed"];
+
+const CaseNotice = ({ status, kind, note }) => {
+	const { t } = useTranslation();
+	return (
+		<Banner
+			icon="flag"
+			tone={status === "open" ? "amber" : "blue"}
+			title={t(`request.case.${status}.title`)}
+			message={note ?? t(`request.case.${status}.message`, { context: kind })}
+		/>
+	);
+};
+
+/** Lets either party open a case with the operator, and shows what became of it. */
+export const ReportProblem = ({ request }) => {
+	const { t } = useTranslation();
+	const { user } = useSession();
+	const [asking, setAsking] = useState(false);
+	const [report] = useReportProblemMutation();
+	const form = useForm({
+		schema: reasonSchema,
+		initialValues: { reason: "" },
+		onSubmit: async ({ reason }) => {
+			await report({ requestId: request.id, reason }).unwrap();
+			setAsking(false);
+			form.reset({ reason: "" });
+		},
+	});
+	const canReport =
+		REPORTABLE.includes(request.status) && request.case?.status !== "open";
+
+	return (
+		<>
+			{request.case && <CaseNotice {...request.case} />}
+			{canReport && (
+				<Button
+					variant="quiet"
+					icon="flag"
+					title={t("request.report.title")}
+					onPress={() => setAsking(true)}
+				/>
+			)}
+			<ConfirmDialog
+				visible={asking}
+				title={t("request.report.title")}
+				message={t(`request.report.${user.role}`)}
+				confirmTitle={t("request.report.send")}
+				loading={form.submitting}
+				error={form.error}
+				onConfirm={form.submit}
+				onCancel={() => setAsking(false)}
+			>
+				<Input
+					multiline
+					label={t("request.report.reason")}
+					{...form.field("reason", null)}
+				/>
+			</ConfirmDialog>
+		</>
+	);
+};

@@ -1,0 +1,45 @@
+import { STATUS_POLL_SECONDS } from "@roadside/rules";
+
+/**
+ * Feeds `inbox` from the channel that `openChannel(onLink)` makes, and polls in its place
+ * while it is down. Saves the channel's endpoint on the user. Returns the way to stop.
+ */
+export const listen = ({ openChannel, inbox, call, onLink }) => {
+	let linked = false;
+	let endpointSaved = false;
+
+	const saveEndpoint = async () => {
+		const data = { pushEndpoint: await registered };
+		await call({ method: "PUT", url: "/me/push-endpoint", data });
+	};
+
+	const look = () => {
+		inbox.catchUp();
+		if (endpointSaved) return;
+		endpointSaved = true;
+		saveEndpoint().catch(() => {
+			endpointSaved = false;
+		});
+	};
+
+	const channel = openChannel(up => {
+		if (!up && !linked) return;
+		linked = up;
+		onLink(up);
+		// Also when it drops: the server may have closed it on a dead token.
+		look();
+	});
+	const stopHearing = channel.onMessage(inbox.hear);
+	const registered = Promise.resolve().then(channel.register);
+	look();
+
+	const poll = setInterval(() => {
+		if (!linked || !endpointSaved) look();
+	}, STATUS_POLL_SECONDS * 1000);
+
+	return () => {
+		clearInterval(poll);
+		stopHearing();
+		return registered.then(channel.unregister);
+	};
+};
