@@ -39,7 +39,7 @@ const zones = [
 	...oneWay("back-office/src", ["pages", "components"]),
 ];
 
-const TESTS = ["**/test/**/*.js", "**/__tests__/**/*.js", "**/*.test.js"];
+const TESTS = ["**/test/**/*.{js,mjs}", "**/__tests__/**/*.js", "**/*.test.js"];
 
 export default defineConfig(
 	globalIgnores([

@@ -24,7 +24,7 @@ export const RatingMark = ({ ratingAvg, ratingCount }) => {
 			role="img"
 			aria-label={spokenRating({ ratingAvg, ratingCount })}
 		>
-			<Icon name={ratingCount ? "star" : "starOutline"} tone="amber" size={13} />
+			<Icon name={ratingCount ? "star" : "starOutline"} tone="star" size={13} />
 			<Text variant="small" tone="muted">
 				{ratingCount
 					? `${formatOneDecimal(ratingAvg)} (${ratingCount})`

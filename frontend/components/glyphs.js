@@ -20,6 +20,7 @@ export { default as eye } from "ionicons/dist/svg/eye-outline.svg";
 export { default as eyeOff } from "ionicons/dist/svg/eye-off-outline.svg";
 export { default as flag } from "ionicons/dist/svg/flag-outline.svg";
 export { default as forward } from "ionicons/dist/svg/chevron-forward.svg";
+export { default as garage } from "ionicons/dist/svg/car-outline.svg";
 export { default as history } from "ionicons/dist/svg/receipt-outline.svg";
 export { default as hourglass } from "ionicons/dist/svg/hourglass-outline.svg";
 export { default as info } from "ionicons/dist/svg/information-circle-outline.svg";

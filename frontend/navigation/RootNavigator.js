@@ -2,6 +2,7 @@ import { NavigationContainer } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { QueryView, Screen } from "../components";
 import { useSession } from "../hooks/useSession";
+import { OperatorScreen } from "../screens/shared/OperatorScreen";
 import { useGetConfigQuery } from "../store/config";
 import { useGetMeQuery } from "../store/me";
 import { navigationTheme, useTheme } from "../theme";
@@ -10,7 +11,11 @@ import { navigationRef } from "./navigationRef";
 import { ProviderStack } from "./ProviderStack";
 import { SignedOutStack } from "./SignedOutStack";
 
-const STACKS = { customer: CustomerStack, provider: ProviderStack };
+const STACKS = {
+	customer: CustomerStack,
+	provider: ProviderStack,
+	operator: OperatorScreen,
+};
 
 const SignedIn = ({ user }) => {
 	const me = useGetMeQuery();

@@ -1,38 +1,34 @@
 import { DefaultTheme } from "@react-navigation/native";
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from "react-native-paper";
+import { configureFonts } from "react-native-paper";
 import { font } from "./fonts";
 
-/** Our palette under Paper's names, so that none of its stock purple shows. */
-export const paperTheme = ({ dark, colors, tones }) => {
-	const stock = dark ? MD3DarkTheme : MD3LightTheme;
-	const accents = ["Primary", "Secondary", "Tertiary"].flatMap(name => [
-		[name.toLowerCase(), colors.fill],
-		[`on${name}`, colors.onFill],
-		[`${name.toLowerCase()}Container`, tones.blue.edge],
-		[`on${name}Container`, colors.blue],
-	]);
-	const levels = Object.keys(stock.colors.elevation).map(level => [level, colors.card]);
-	return {
-		...stock,
-		fonts: configureFonts({ config: font(400) }),
-		colors: {
-			...stock.colors,
-			...Object.fromEntries(accents),
-			background: colors.page,
-			onBackground: colors.text,
-			surface: colors.card,
-			onSurface: colors.text,
-			surfaceVariant: colors.well,
-			onSurfaceVariant: colors.muted,
-			inversePrimary: colors.blue,
-			outline: colors.inputBorder,
-			outlineVariant: colors.border,
-			error: colors.red,
-			backdrop: colors.scrim,
-			elevation: Object.fromEntries(levels),
-		},
-	};
-};
+/** Our palette under Paper's names. It takes nothing from the stock theme, so no purple shows. */
+export const paperTheme = ({ dark, colors, tones }) => ({
+	dark,
+	isV3: true,
+	version: 3,
+	roundness: 4,
+	animation: { scale: 1 },
+	fonts: configureFonts({ config: font(400) }),
+	colors: {
+		primary: colors.fill,
+		onPrimary: colors.onFill,
+		primaryContainer: tones.blue.edge,
+		onPrimaryContainer: colors.blue,
+		background: colors.page,
+		onBackground: colors.text,
+		surface: colors.card,
+		onSurface: colors.text,
+		surfaceVariant: colors.well,
+		onSurfaceVariant: colors.muted,
+		surfaceDisabled: colors.well,
+		onSurfaceDisabled: colors.muted,
+		outline: colors.inputBorder,
+		outlineVariant: colors.border,
+		error: colors.red,
+		backdrop: colors.scrim,
+	},
+});
 
 export const navigationTheme = ({ dark, colors }) => ({
 	...DefaultTheme,

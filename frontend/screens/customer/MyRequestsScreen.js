@@ -1,3 +1,35 @@
-import { Screen } from "../../components";
+import { useTranslation } from "react-i18next";
+import { EmptyState, PagedList, Screen } from "../../components";
+import { useGetRequestsInfiniteQuery } from "../../store/requests";
+import { HistoryCard } from "./history/HistoryCard";
 
-export const MyRequestsScreen = () => <Screen title="MyRequests" />;
+export const MyRequestsScreen = ({ navigation }) => {
+	const { t } = useTranslation();
+	const requests = useGetRequestsInfiniteQuery();
+	return (
+		<Screen scroll={false} title={t("history.title")} subtitle={t("history.subtitle")}>
+			<PagedList
+				query={requests}
+				renderItem={request => (
+					<HistoryCard
+						request={request}
+						onPress={() =>
+							navigation.navigate("RequestStatus", { requestId: request.id })
+						}
+					/>
+				)}
+				empty={
+					<EmptyState
+						icon="history"
+						title={t("history.empty")}
+						hint={t("history.emptyHint")}
+						action={{
+							title: t("history.emptyAction"),
+							onPress: () => navigation.popTo("Home"),
+						}}
+					/>
+				}
+			/>
+		</Screen>
+	);
+};

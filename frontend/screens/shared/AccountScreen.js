@@ -1,3 +1,59 @@
-import { Screen } from "../../components";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import {
+	Button,
+	Card,
+	Chip,
+	ConfirmDialog,
+	Row,
+	Screen,
+	Section,
+	Summary,
+} from "../../components";
+import { useSession } from "../../hooks/useSession";
+import { useGetMeQuery } from "../../store/me";
+import { RememberedCard } from "./account/RememberedCard";
 
-export const AccountScreen = () => <Screen title="Account" />;
+export const AccountScreen = () => {
+	const { t } = useTranslation();
+	const { user, signOut } = useSession();
+	const [asking, setAsking] = useState(false);
+	const me = useGetMeQuery();
+
+	return (
+		<Screen
+			title={t("account.title")}
+			onRefresh={me.refetch}
+			footer={
+				<Button
+					variant="danger"
+					icon="signOut"
+					title={t("account.signOut.action")}
+					onPress={() => setAsking(true)}
+				/>
+			}
+		>
+			<Card>
+				<Summary icon="person" size={52} title={user.fullName} subtitle={user.phone}>
+					<Row>
+						<Chip tone="blue" title={t(`account.role.${user.role}`)} />
+					</Row>
+				</Summary>
+			</Card>
+			{user.role === "customer" && (
+				<Section title={t("account.card.section")}>
+					<RememberedCard card={user.rememberedCard} />
+				</Section>
+			)}
+			<ConfirmDialog
+				danger
+				visible={asking}
+				title={t("account.signOut.title")}
+				message={t(`account.signOut.${user.role}`)}
+				confirmTitle={t("account.signOut.action")}
+				onConfirm={signOut}
+				onCancel={() => setAsking(false)}
+			/>
+		</Screen>
+	);
+};

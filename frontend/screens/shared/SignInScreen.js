@@ -1,3 +1,42 @@
-import { Screen } from "../../components";
+import { useTranslation } from "react-i18next";
+import { Button, PasswordInput, PhoneInput } from "../../components";
+import { useAccountSchemas } from "../../hooks/useAccountSchemas";
+import { useForm } from "../../hooks/useForm";
+import { useSession } from "../../hooks/useSession";
+import { useSignInMutation } from "../../store/auth";
+import { AccountForm } from "./account/AccountForm";
 
-export const SignInScreen = () => <Screen title="SignIn" />;
+export const SignInScreen = ({ navigation, route }) => {
+	const { t } = useTranslation();
+	const session = useSession();
+	const [signIn] = useSignInMutation();
+	const form = useForm({
+		schema: useAccountSchemas().signIn,
+		initialValues: { phone: route.params?.phone ?? "", password: "" },
+		onSubmit: async typed => session.open(await signIn(typed).unwrap()),
+	});
+
+	return (
+		<AccountForm
+			form={form}
+			title={t("account.signIn.title")}
+			subtitle={t("account.signIn.subtitle")}
+			submitTitle={t("account.signIn.title")}
+			below={
+				<Button
+					variant="quiet"
+					title={t("account.signIn.forgot")}
+					onPress={() =>
+						navigation.navigate("ForgotPassword", { phone: form.values.phone })
+					}
+				/>
+			}
+		>
+			<PhoneInput
+				label={t("account.fields.phone")}
+				{...form.field("phone", "password")}
+			/>
+			<PasswordInput label={t("account.fields.password")} {...form.field("password")} />
+		</AccountForm>
+	);
+};

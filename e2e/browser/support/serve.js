@@ -1,0 +1,14 @@
+// The backend for the app's tests, in a process of its own. It ends when its parent does.
+import { registerOperator } from "../../../backend/commands.js";
+import { startStack } from "../../../trial/stack.js";
+import { OPERATOR } from "./operator.js";
+
+const stack = await startStack({
+	TRIAL_FLEET: "0",
+	RATE_LIMIT_SCALE: "10000",
+	LOG_LEVEL: "error",
+	...JSON.parse(process.argv[2]),
+});
+await registerOperator(OPERATOR);
+process.stdin.resume().on("end", () => stack.stop().then(() => process.exit()));
+console.log(`listening on ${stack.url}`);

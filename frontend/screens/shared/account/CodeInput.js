@@ -1,0 +1,16 @@
+import { useTranslation } from "react-i18next";
+import { Input } from "../../../components";
+
+export const CodeInput = props => {
+	const { t } = useTranslation();
+	return (
+		<Input
+			autoFocus
+			label={t("account.fields.code")}
+			icon="keypad"
+			inputMode="numeric"
+			autoComplete="one-time-code"
+			{...props}
+		/>
+	);
+};

@@ -1,0 +1,3 @@
+export const extra = { apiUrl: globalThis.harness.server.url, hasMapsKey: true };
+
+export default { expoConfig: { extra } };

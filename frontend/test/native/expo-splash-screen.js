@@ -1,0 +1,2 @@
+export const preventAutoHideAsync = async () => true;
+export const hide = jest.fn();

@@ -1,0 +1,17 @@
+import { useImperativeHandle } from "react";
+import { View } from "react-native";
+
+/** The calls that move the map's camera. */
+export const camera = {
+	animateToRegion: jest.fn(),
+	animateCamera: jest.fn(),
+	fitToCoordinates: jest.fn(),
+};
+
+export const Marker = props => <View testID="marker" {...props} />;
+export const Circle = props => <View testID="circle" {...props} />;
+
+export default function MapView({ ref, ...props }) {
+	useImperativeHandle(ref, () => camera);
+	return <View testID="map" {...props} />;
+}

@@ -1,0 +1,2 @@
+// What an icon's SVG file is under jest.
+export default () => null;

@@ -1,0 +1,38 @@
+import { configure } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import { appStateListeners } from "./appState";
+// Each of these resets itself before every test, so all must load ahead of the first.
+import "../native/async-storage";
+import "../native/expo-location";
+import "../native/expo-notifications";
+import "../native/expo-secure-store";
+import "../native/netinfo";
+
+jest.mock(
+	"react-native-safe-area-context",
+	() => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-reanimated", () => ({
+	__esModule: true,
+	...require("react-native-reanimated/mock"),
+	useReducedMotion: () => false,
+}));
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// Answers from the real backend land between a test's steps, outside any act().
+const reportError = console.error;
+console.error = (message, ...rest) => {
+	if (!/not wrapped in act|not configured to support act/.test(message))
+		reportError(message, ...rest);
+};
+
+beforeEach(() => {
+	jest.clearAllMocks();
+	globalThis.harness.server.reset();
+	AppState.currentState = "active";
+	AppState.addEventListener.mockImplementation((_event, listener) => {
+		appStateListeners.add(listener);
+		return { remove: () => appStateListeners.delete(listener) };
+	});
+});

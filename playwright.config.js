@@ -1,0 +1,29 @@
+import { execFileSync } from "node:child_process";
+import { defineConfig } from "@playwright/test";
+
+const chromium =
+	process.env.CHROMIUM ??
+	execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
+
+export default defineConfig({
+	testDir: "e2e/browser",
+	outputDir: process.env.RESULTS_DIR ?? "test-results",
+	fullyParallel: true,
+	forbidOnly: Boolean(process.env.CI),
+	workers: 2,
+	timeout: 120_000,
+	expect: { timeout: 15_000 },
+	reporter: "list",
+	use: {
+		viewport: { width: 390, height: 844 },
+		deviceScaleFactor: process.env.SHOTS ? 2 : 1,
+		hasTouch: true,
+		locale: "en-US",
+		actionTimeout: 20_000,
+		screenshot: "only-on-failure",
+		launchOptions: {
+			executablePath: chromium,
+			args: ["--disable-gpu", "--disable-quic"],
+		},
+	},
+});
