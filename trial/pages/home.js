@@ -24,11 +24,12 @@ const fleetText = roster => {
 	const exceptions = roster
 		.filter(({ habit }) => habit !== "accepts")
 		.map(({ businessName, habit }) => `<strong>${businessName}</strong> ${habit}.`);
-	return `${roster.length} of them gather wherever you search from. They accept, drive to
+	return `A fleet of ${roster.length} gathers wherever you search from. They accept, drive to
 		your pin, and complete the job once you confirm arrival. ${exceptions.join(" ")}`;
 };
 
-export const homePage = ({ accounts, roster }) =>
+/** The inbox leaves out `earlierTexts`, among which are the codes of our own accounts. */
+export const homePage = ({ accounts, roster, earlierTexts }) =>
 	page(
 		"Roadside trial",
 		`<h1>Roadside trial</h1>
@@ -37,16 +38,16 @@ export const homePage = ({ accounts, roster }) =>
 		<a class="button" href="/app/" target="_blank">Open the app</a>
 		<a class="button outline" href="/office/" target="_blank">Open the back office</a>
 
+		<h2 class="label">SMS inbox</h2>
+		<p class="hint" id="inbox-status">Sign up with any number, and its code appears here.</p>
+		<ol id="inbox" data-skip="${earlierTexts}" aria-label="Texts, newest first"
+			aria-live="polite" tabindex="0"></ol>
+
 		<h2 class="label">Accounts</h2>
-		<p class="hint">Tap a value to copy it, or sign up in the
-			app with any number.</p>
+		<p class="hint">Or sign in with one of these. Tap a value to copy it.</p>
 		${Object.entries(accounts).map(accountCard).join("")}
 
 		<h2 class="label">Simulated providers</h2>
 		<p class="card-text">${fleetText(roster)}</p>
-
-		<h2 class="label">SMS inbox</h2>
-		<p class="hint" id="inbox-status">One-time codes and alerts appear here, newest first.</p>
-		<ol id="inbox" aria-live="polite"></ol>
 		<script type="module" src="/trial/assets/home.js"></script>`,
 	);

@@ -186,3 +186,12 @@ button,
 code {
 	font-family: ui-monospace, monospace;
 }
+
+#inbox {
+	max-height: 240px;
+	overflow-y: auto;
+}
+
+#inbox:empty {
+	display: none;
+}
