@@ -12,8 +12,20 @@ import { precompress } from "./precompress.js";
 import { node, npm, ROOT } from "./shell.js";
 
 const WEB_BUILDS = [
-	{ name: "app", title: "web app", workspace: "frontend", script: "build:web" },
-	{ name: "office", title: "back office", workspace: "back-office", script: "build" },
+	{
+		name: "app",
+		title: "web app",
+		workspace: "frontend",
+		script: "build:web",
+		setting: "APP_DIR",
+	},
+	{
+		name: "office",
+		title: "back office",
+		workspace: "back-office",
+		script: "build",
+		setting: "OFFICE_DIR",
+	},
 ];
 
 const NOT_SOURCE = /^(\..*|node_modules|dist|android|ios|test|__tests__|__mocks__)$/;
@@ -38,7 +50,7 @@ const fingerprint = workspace => {
 	return hash.digest("hex");
 };
 
-const buildWeb = async ({ name, title, workspace, script }) => {
+const buildWeb = async ({ name, title, workspace, script, setting }) => {
 	const output = join(ROOT, "dist", name);
 	const stamp = join(ROOT, "dist", `${name}.fingerprint`);
 	const wanted = fingerprint(workspace);
@@ -48,7 +60,10 @@ const buildWeb = async ({ name, title, workspace, script }) => {
 	console.log(`Building the ${title}…`);
 	rmSync(stamp, { force: true });
 	mkdirSync(output, { recursive: true });
-	npm(["run", script, "--workspace", workspace], { NODE_ENV: "production" });
+	npm(["run", script, "--workspace", workspace], {
+		NODE_ENV: "production",
+		[setting]: output,
+	});
 	await precompress(output);
 	writeFileSync(stamp, wanted);
 };
