@@ -98,9 +98,9 @@ export const createScenes = ({ url, operator: credentials, standInsUrl = url }) 
 	/** An approved provider, available at `spot`, who mends a flat tyre for `price`. */
 	const provider = async (
 		spot = newSpot(),
-		{ price = 10_000, approved = true, available = true, ...profile } = {},
+		{ price = 10_000, approved = true, available = true, account, ...profile } = {},
 	) => {
-		const person = await signUp("provider");
+		const person = await signUp("provider", account);
 		await person.put("/provider/profile", {
 			businessName: "Ridge Road Towing",
 			kind: "both",
