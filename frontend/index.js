@@ -1,4 +1,6 @@
 import { registerRootComponent } from "expo";
 import { App } from "./App";
+// The location task must be defined as the bundle loads: the system may start it with no screen.
+import "./services/heartbeat";
 
 registerRootComponent(App);

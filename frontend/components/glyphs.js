@@ -28,6 +28,7 @@ export { default as keypad } from "ionicons/dist/svg/keypad-outline.svg";
 export { default as locate } from "ionicons/dist/svg/locate.svg";
 export { default as lock } from "ionicons/dist/svg/lock-closed-outline.svg";
 export { default as mechanic } from "ionicons/dist/svg/construct-outline.svg";
+export { default as moon } from "ionicons/dist/svg/moon-outline.svg";
 export { default as more } from "ionicons/dist/svg/ellipsis-horizontal.svg";
 export { default as navigate } from "ionicons/dist/svg/navigate.svg";
 export { default as note } from "ionicons/dist/svg/chatbubble-ellipses-outline.svg";

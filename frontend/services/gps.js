@@ -1,5 +1,6 @@
 import * as Location from "expo-location";
 import { Linking, Platform } from "react-native";
+import { toFix } from "./toFix";
 
 export const CAN_OPEN_SETTINGS = true;
 
@@ -11,13 +12,6 @@ const WATCH = {
 	// Android would otherwise ask for Google's location service on every watch.
 	mayShowUserSettingsDialog: false,
 };
-
-const toFix = ({ coords, timestamp }) => ({
-	lat: coords.latitude,
-	lng: coords.longitude,
-	accuracyM: coords.accuracy,
-	takenAt: timestamp,
-});
 
 const describeAccess = async ({ granted, canAskAgain, android, ios }) => {
 	if (!granted && canAskAgain) return "askable";

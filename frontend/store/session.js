@@ -9,6 +9,7 @@ import { clearOfflineCopy, readOfflineCopy } from "../services/offlineCopy";
 import { api, post } from "./api";
 import { configApi } from "./config";
 import { meApi } from "./me";
+import { providerApi } from "./provider";
 import { vehiclesApi } from "./vehicles";
 
 /** `status` is "restoring", "signedOut" or "signedIn". A session may lack its user until /me answers. */
@@ -34,6 +35,9 @@ export const sessionSlice = createSlice({
 			})
 			.addMatcher(vehiclesApi.endpoints.addVehicle.matchFulfilled, ({ user }) => {
 				if (user) user.hasSavedVehicle = true;
+			})
+			.addMatcher(providerApi.endpoints.saveProfile.matchFulfilled, ({ user }) => {
+				if (user) user.hasProviderProfile = true;
 			}),
 });
 

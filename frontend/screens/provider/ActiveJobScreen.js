@@ -1,3 +1,0 @@
-import { Screen } from "../../components";
-
-export const ActiveJobScreen = () => <Screen title="ActiveJob" />;

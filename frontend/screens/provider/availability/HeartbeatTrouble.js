@@ -1,0 +1,23 @@
+import { useState } from "react";
+import { usePulse } from "../../../hooks/useHeartbeat";
+import { useOffline } from "../../../hooks/useOffline";
+import { beat } from "../../../services/heartbeat";
+import { askAccess } from "../../../services/location";
+import { LocationTrouble } from "../LocationTrouble";
+
+/** Why the provider's position is not reaching the server. Nothing while it is. */
+export const HeartbeatTrouble = () => {
+	const { trouble } = usePulse();
+	const offline = useOffline();
+	const [retrying, setRetrying] = useState(false);
+	// Each screen's own retry banner already says this.
+	if (offline && trouble === "noSignal") return null;
+
+	const retry = async () => {
+		setRetrying(true);
+		await askAccess();
+		await beat();
+		setRetrying(false);
+	};
+	return <LocationTrouble trouble={trouble} onRetry={retry} retrying={retrying} />;
+};

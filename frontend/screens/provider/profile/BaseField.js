@@ -1,0 +1,56 @@
+import { formatCoordinates, parseCoordinates } from "@roadside/rules";
+import { skipToken } from "@reduxjs/toolkit/query";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Button, CoordinatesInput, FormCard, Text } from "../../../components";
+import { useLocate } from "../../../hooks/useLocate";
+import { ONCE, useGetAddressQuery } from "../../../store/places";
+import { radius } from "../../../theme";
+import { PlaceMap } from "../../shared/PlaceMap";
+import { LocationTrouble } from "../LocationTrouble";
+
+/** The base as coordinates: typed, pasted or taken from the device. */
+export const BaseField = ({ form }) => {
+	const { t } = useTranslation();
+	const field = form.field("base");
+	const { locate, locating, trouble } = useLocate();
+	const base = useMemo(() => parseCoordinates(field.value), [field.value]);
+	const { currentData: address } = useGetAddressQuery(base ?? skipToken, ONCE);
+
+	const moveTo = point => point && field.onChange(formatCoordinates(point));
+	const takePosition = async () => moveTo(await locate());
+
+	return (
+		<FormCard>
+			<Text variant="small" tone="muted">
+				{t("provider.profile.areaHint")}
+			</Text>
+			<CoordinatesInput
+				{...field}
+				label={t("provider.profile.base")}
+				{...(address && { hint: address })}
+			/>
+			<Button
+				variant="secondary"
+				icon="locate"
+				title={t("provider.profile.useMyLocation")}
+				loading={locating}
+				onPress={takePosition}
+			/>
+			<LocationTrouble trouble={trouble} onRetry={takePosition} />
+			{base && (
+				<PlaceMap
+					still
+					label={t("provider.profile.baseMap")}
+					pin={base}
+					style={styles.map}
+				/>
+			)}
+		</FormCard>
+	);
+};
+
+const styles = StyleSheet.create({
+	map: { height: 160, borderRadius: radius.input },
+});

@@ -1,0 +1,80 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Divider } from "react-native-paper";
+import { Button, Card, ErrorBanner, QueryBanner, Row, Screen } from "../../../components";
+import { useOffline } from "../../../hooks/useOffline";
+import { formatDateTime } from "../../../locales/format";
+import {
+	useAcceptRequestMutation,
+	useMarkReceivedMutation,
+} from "../../../store/requests";
+import { AnswerCountdown } from "../../shared/AnswerCountdown";
+import { PlaceCard } from "./PlaceCard";
+import { RefuseDialog } from "./RefuseDialog";
+import { RequestSummary } from "./RequestSummary";
+import { VehicleFacts } from "./VehicleFacts";
+
+/** Tells the customer that the provider has seen the request, again after a spell offline. */
+const useMarkSeen = ({ id, status }) => {
+	const offline = useOffline();
+	const [markReceived] = useMarkReceivedMutation();
+	useEffect(() => {
+		if (status === "paid" && !offline) markReceived({ requestId: id });
+	}, [id, status, offline, markReceived]);
+};
+
+/** The screen of a request that awaits the provider's answer. */
+export const Offer = ({ request, query }) => {
+	const { t } = useTranslation();
+	const [accept, accepting] = useAcceptRequestMutation();
+	const [refusing, setRefusing] = useState(false);
+	useMarkSeen(request);
+
+	return (
+		<Screen
+			title={t("provider.request.newTitle")}
+			subtitle={t("provider.request.needsHelp", { name: request.customer.firstName })}
+			onRefresh={query.refetch}
+			footer={
+				<>
+					<ErrorBanner error={accepting.error} />
+					<AnswerCountdown request={request} label={t("provider.request.answerWithin")} />
+					<Row wrap>
+						<Button
+							variant="secondary"
+							title={t("provider.request.refuse")}
+							disabled={accepting.isLoading}
+							onPress={() => setRefusing(true)}
+							style={styles.refuse}
+						/>
+						<Button
+							title={t("provider.request.accept")}
+							loading={accepting.isLoading}
+							onPress={() => accept({ requestId: request.id })}
+							style={styles.accept}
+						/>
+					</Row>
+				</>
+			}
+		>
+			{!accepting.error && <QueryBanner query={query} />}
+			<Card>
+				<RequestSummary request={request} subtitle={formatDateTime(request.paidAt)} />
+				<Divider />
+				<VehicleFacts request={request} />
+			</Card>
+			<PlaceCard request={request} />
+			<RefuseDialog
+				request={request}
+				visible={refusing}
+				onCancel={() => setRefusing(false)}
+			/>
+		</Screen>
+	);
+};
+
+const styles = StyleSheet.create({
+	refuse: { flexGrow: 1 },
+	accept: { flexGrow: 4 },
+});

@@ -1,0 +1,98 @@
+import { HEARTBEAT_SECONDS } from "@roadside/rules";
+import { watchForeground } from "../connectivity";
+import { callApi } from "../http";
+import { canLocate, getFix, isRecent, readAccess } from "../location";
+import { followHeartbeat } from "../notifications";
+import { defineLocationTask, startLocationTask, stopLocationTask } from "./locationTask";
+import { notePulse, readPulse, resetPulse } from "./pulse";
+
+export { readPulse, watchPulse } from "./pulse";
+
+// Positions come from two sources. The system's location task is the only one that runs in
+// a pocket. A timer stands in while the task is silent or cannot run.
+
+const INTERVAL_MS = HEARTBEAT_SECONDS * 1000;
+const LEEWAY_MS = 5000;
+
+/** Replaced at each stop, so that a beat under way can tell that it has been outlived. */
+const newShift = () => ({ sentAt: 0, deliveredAt: 0 });
+let shift = newShift();
+
+// The user may set the clock back.
+const isWithin = (ms, time) => Math.abs(Date.now() - time) < ms;
+
+const noteBeat = changes => notePulse({ ...changes, checkedAt: Date.now() });
+
+/** Ends all reporting. It is safe to call when there is none. */
+export const stopHeartbeat = () => {
+	shift = newShift();
+	resetPulse();
+	return stopLocationTask();
+};
+
+const report = async ({ lat, lng }) => {
+	const own = shift;
+	own.sentAt = Date.now();
+	const { answer, error } = await callApi({
+		url: "/provider/position",
+		method: "POST",
+		data: { lat, lng },
+	}).then(
+		body => ({ answer: body }),
+		failure => ({ error: failure }),
+	);
+	if (own !== shift) return;
+	// Whoever holds this phone is no longer a signed-in provider.
+	if ([401, 403].includes(error?.status)) return stopHeartbeat();
+	if (error) return noteBeat({ trouble: "noSignal" });
+
+	const { onDuty, waiting } = answer;
+	noteBeat({ trouble: null, reportedAt: Date.now(), onDuty, waiting });
+	await followHeartbeat(waiting);
+	if (!onDuty && own === shift) {
+		notePulse({ inBackground: null });
+		await stopLocationTask();
+	}
+};
+
+defineLocationTask(async fix => {
+	if (!isRecent(fix) || isWithin(INTERVAL_MS - LEEWAY_MS, shift.sentAt)) return;
+	shift.deliveredAt = Date.now();
+	await report(fix);
+});
+
+/** Reports now, and starts the location task if it is not running. It never prompts. */
+export const beat = async () => {
+	const own = shift;
+	const began = Date.now();
+	const access = await readAccess();
+	if (own !== shift) return;
+	if (!canLocate(access)) return noteBeat({ trouble: access, inBackground: null });
+
+	if (!readPulse().inBackground) {
+		const started = await startLocationTask();
+		if (own !== shift) return;
+		notePulse({ inBackground: started });
+	}
+
+	const fix = await getFix();
+	if (own !== shift || own.deliveredAt > began) return;
+	return fix ? report(fix) : noteBeat({ trouble: "noFix" });
+};
+
+/**
+ * Beats now, on every return to the front, and every 30 s. The function it returns stops
+ * only that: the location task outlives the screens, until `stopHeartbeat`.
+ */
+export const keepBeating = () => {
+	const timer = setInterval(
+		() => isWithin(INTERVAL_MS + LEEWAY_MS, shift.deliveredAt) || beat(),
+		INTERVAL_MS,
+	);
+	const stopWatching = watchForeground(inFront => inFront && beat());
+	beat();
+	return () => {
+		clearInterval(timer);
+		stopWatching();
+	};
+};
