@@ -1,6 +1,6 @@
 import { AsyncLocalStorage } from "node:async_hooks";
 import pg from "pg";
-import { Sequelize } from "sequelize";
+import { Sequelize, Transaction } from "sequelize";
 import { logger } from "./logger.js";
 import { settings } from "./settings.js";
 
@@ -8,12 +8,7 @@ import { settings } from "./settings.js";
 // that missed its transaction would wait for ever.
 const scope = new AsyncLocalStorage();
 const current = key => scope.getStore()?.get(key);
-Sequelize.useCLS({
-	run: work => scope.run(new Map(scope.getStore()), work),
-	bind: work => work,
-	get: current,
-	set: (key, value) => scope.getStore().set(key, value),
-});
+Sequelize.useCLS({ get: current, run: work => work(), bind: work => work });
 
 /** Set by `openDatabase`. */
 export let sequelize;
@@ -31,39 +26,46 @@ export const openDatabase = () => {
 	return sequelize;
 };
 
-const statementNames = new Map();
+const memoise = compute => {
+	const known = new Map();
+	return key => known.get(key) ?? known.set(key, compute(key, known.size)).get(key);
+};
 
-const nameStatement = text => {
-	if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-	return statementNames.get(text);
+const nameStatement = memoise((_text, count) => `s${count}`);
+const toKey = memoise(column => Sequelize.Utils.camelize(column));
+
+const withConnection = async work => {
+	const pool = sequelize.connectionManager;
+	const connection = await pool.getConnection();
+	try {
+		const result = await work(connection);
+		pool.releaseConnection(connection);
+		return result;
+	} catch (error) {
+		// It may be inside a transaction, ours or a script's, or it may be broken.
+		await connection.query("ROLLBACK").then(
+			() => pool.releaseConnection(connection),
+			() => pool.destroyConnection(connection),
+		);
+		throw error;
+	}
 };
 
 /**
  * Runs a node-postgres query object in the current transaction, if any. One with values is
  * prepared once per connection, so its text must not be built from input.
  */
-export const runQuery = async query => {
+export const runQuery = query => {
 	const prepared = query.values ? { ...query, name: nameStatement(query.text) } : query;
+	const send = connection => connection.query(prepared);
 	const transaction = current("transaction");
-	if (transaction) return transaction.connection.query(prepared);
-
-	const pool = sequelize.connectionManager;
-	const connection = await pool.getConnection();
-	try {
-		const result = await connection.query(prepared);
-		pool.releaseConnection(connection);
-		return result;
-	} catch (error) {
-		// It may be broken, or left inside a script's own BEGIN.
-		await pool.destroyConnection(connection);
-		throw error;
-	}
+	return transaction ? send(transaction.connection) : withConnection(send);
 };
 
 /** Plain rows with camelCase keys, for busy paths and for what models cannot say. */
 export const sql = async (text, values) => {
 	const { rows, fields } = await runQuery({ text, values, rowMode: "array" });
-	const keys = fields.map(field => Sequelize.Utils.camelize(field.name));
+	const keys = fields.map(field => toKey(field.name));
 	return rows.map(cells => {
 		const row = {};
 		for (let index = 0; index < keys.length; index += 1) row[keys[index]] = cells[index];
@@ -74,21 +76,33 @@ export const sql = async (text, values) => {
 /** The first row of `sql`, or null. */
 export const sqlOne = async (text, values) => (await sql(text, values))[0] ?? null;
 
-/** Runs `work` in a transaction, or within the one already open. */
+const transact = async (connection, pending, work) => {
+	await connection.query("BEGIN");
+	const result = await work();
+	for (const [write, items] of pending.batches) {
+		pending.batches.delete(write);
+		await write(items);
+	}
+	const { command } = await connection.query("COMMIT");
+	if (command !== "COMMIT") throw new Error("A query failed, so nothing was committed.");
+	return result;
+};
+
+/**
+ * Runs `work` in a transaction, or within the one already open. Sequelize's own costs about
+ * as much as a whole move, and runs its afterCommit hooks even when the commit fails.
+ */
 export const inTransaction = async work => {
 	if (current("transaction")) return work();
 
 	const pending = { batches: new Map(), effects: [] };
-	const result = await sequelize.transaction(async () => {
-		scope.getStore().set("pending", pending);
-		const outcome = await work();
-		for (const [write, items] of pending.batches) {
-			pending.batches.delete(write);
-			await write(items);
-		}
-		return outcome;
+	const result = await withConnection(connection => {
+		const transaction = Object.assign(new Transaction(sequelize), { connection });
+		const store = new Map(Object.entries({ transaction, pending }));
+		return scope
+			.run(store, transact, connection, pending, work)
+			.finally(() => store.clear());
 	});
-	// Sequelize's own afterCommit hooks also run when the commit fails.
 	for (const effect of pending.effects) {
 		try {
 			effect();
