@@ -1,6 +1,6 @@
 import * as accounts from "../services/accounts.js";
 import { addressKey } from "../services/limits.js";
-import { endSessions, savePushEndpoint } from "../services/sessions.js";
+import { savePushEndpoint } from "../services/sessions.js";
 
 export const signUp = ({ input, ip }) => accounts.signUp(input, addressKey(ip));
 export const verify = ({ input }) => accounts.verifyPhone(input);
@@ -8,7 +8,7 @@ export const resend = ({ input, ip }) => accounts.resendCode(input, addressKey(i
 export const signIn = ({ input, ip }) => accounts.signIn(input, addressKey(ip));
 export const forgot = ({ input, ip }) => accounts.sendResetCode(input, addressKey(ip));
 export const reset = ({ input, ip }) => accounts.resetPassword(input, addressKey(ip));
-export const signOut = ({ user }) => endSessions({ id: user.sessionId });
+export const signOut = ({ user }) => accounts.signOut(user);
 export const show = ({ user }) => accounts.readAccount(user);
 export const forgetCard = ({ user }) => accounts.forgetCard(user);
 export const dropPushEndpoint = ({ user }) => savePushEndpoint(user, null);

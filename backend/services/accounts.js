@@ -2,6 +2,7 @@ import bcrypt from "bcrypt";
 import { UniqueConstraintError } from "sequelize";
 import { conflict, invalid } from "../errors.js";
 import { PhoneCode } from "../models/PhoneCode.js";
+import { ProviderProfile } from "../models/ProviderProfile.js";
 import { User, readOwnUser } from "../models/User.js";
 import { redeemCode, sendCode, spendCodeLimits } from "./codes.js";
 import { forgive, spend } from "./limits.js";
@@ -66,6 +67,12 @@ export const signIn = async ({ phone, password }, address) => {
 	}
 	await forgive("signInsByPhoneAndAddress", `${phone} ${address}`);
 	return startSession(user);
+};
+
+/** A provider's phone stops hearing of requests, so nobody may pay them meanwhile. */
+export const signOut = async user => {
+	await ProviderProfile.update({ available: false }, { where: { userId: user.id } });
+	await endSessions({ id: user.sessionId });
 };
 
 export const sendResetCode = async ({ phone }, address) => {

@@ -180,6 +180,12 @@ test("sign-out ends this token, its socket and its push endpoint, and no other",
 	assert.ok(staying.socket.connected);
 });
 
+test("a provider who signs out can no longer be paid", async () => {
+	const [customer, provider] = [await app.customer(), await app.provider()];
+	await provider.post("/auth/sign-out");
+	await assertRefused(app.book(customer, provider), 409, "provider_unavailable");
+});
+
 test("a push endpoint leaves the last user of a phone", async () => {
 	const [last, next] = [await app.signUp("customer"), await app.signUp("provider")];
 	for (const person of [last, next])
