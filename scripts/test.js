@@ -17,6 +17,8 @@ const SUITES = {
 	backend: () => nodeTests("backend/test"),
 	trial: () => nodeTests("trial/test"),
 	frontend: () => npm(["test", "--workspace", "frontend"]),
+	postgres: () => node("scripts/with-postgres.js", "scripts/test.js", "backend"),
+	browser: () => build().then(() => npm(["exec", "playwright", "test"])),
 	system: () => build().then(() => nodeTests("e2e/system", 1)),
 };
 
