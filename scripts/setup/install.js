@@ -21,5 +21,7 @@ const isInstalled = () => {
 export const install = () => {
 	if (isInstalled()) return;
 	console.log("Installing dependencies…");
-	npm(["ci", "--include=dev"]);
+	// `ci` would throw away what is there, to change perhaps one package.
+	const command = existsSync(join(ROOT, INSTALLED)) ? ["install", "--no-save"] : ["ci"];
+	npm([...command, "--include=dev"]);
 };
