@@ -8,7 +8,8 @@ const holdsMoney = ({ status, paymentState }) =>
 
 /**
  * The open requests that the customer has paid for, and their query. The app reopens on the
- * newest one, unless the customer is `busy` with something else by the time it is known.
+ * newest one, or else on a payment that was cut short, unless the customer is `busy` with
+ * something else by the time it is known.
  */
 export const useOpenRequests = ({ busy }) => {
 	const navigation = useNavigation();
@@ -23,8 +24,10 @@ export const useOpenRequests = ({ busy }) => {
 	useEffect(() => {
 		if (decided.current) return;
 		decided.current = Boolean(data) || busy || !focused;
-		const newest = !busy && focused && data?.find(holdsMoney);
-		if (newest) navigation.navigate("RequestStatus", { requestId: newest.id });
+		if (busy || !focused || !data) return;
+		const [paid, begun] = [data.find(holdsMoney), data.find(open => open.paymentState)];
+		if (paid) navigation.navigate("RequestStatus", { requestId: paid.id });
+		else if (begun) navigation.navigate("Payment", { requestId: begun.id });
 	}, [data, busy, focused, navigation]);
 
 	return { query, requests: data?.filter(holdsMoney) ?? [] };

@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+import { Checkbox, ChoiceField } from "../../../components";
+
+/** The remembered card or another, and consent to remember a new one. */
+export const CardChoice = ({ remembered, newCard, rememberCard, onChange }) => {
+	const { t } = useTranslation();
+	const options = remembered && [
+		{
+			value: "remembered",
+			icon: "card",
+			title: remembered.last4
+				? t("payment.cardEnding", remembered)
+				: t("payment.rememberedCard"),
+		},
+		{ value: "new", icon: "add", title: t("payment.anotherCard") },
+	];
+	return (
+		<>
+			{options && (
+				<ChoiceField
+					label={t("payment.payWith")}
+					options={options}
+					value={newCard ? "new" : "remembered"}
+					onChange={choice => onChange("newCard", choice === "new")}
+				/>
+			)}
+			{newCard && (
+				<Checkbox
+					label={t(remembered ? "payment.rememberInstead" : "payment.remember")}
+					value={rememberCard}
+					onChange={value => onChange("rememberCard", value)}
+				/>
+			)}
+		</>
+	);
+};
