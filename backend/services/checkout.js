@@ -10,19 +10,38 @@ import { User } from "../models/User.js";
 import { FIRST_CHECK_SECONDS, canBeServed, recordPayment } from "./payments.js";
 import { withOwnRequest } from "./requests.js";
 
-/** The request's one open attempt, stored before any call goes out. Null if already paid. */
-const claimAttempt = (user, id, { rememberCard, newCard }) =>
+/**
+ * Whether the customer still wants to pay in the way of this open attempt. Consent to keep
+ * the card is part of a checkout page, so a change of mind needs a new one. A choice that is
+ * left out stays as it was.
+ */
+const stillWanted = (
+	attempt,
+	cardRef,
+	{ newCard, rememberCard = attempt.rememberCard },
+) => {
+	if (attempt.cardRef) return attempt.cardRef === cardRef;
+	return !(cardRef && newCard === false) && rememberCard === attempt.rememberCard;
+};
+
+/**
+ * The request's one open attempt, stored before any call goes out, and what it is to this
+ * call: "new", "resumed" or "unwanted". Null if the request has been paid.
+ */
+const claimAttempt = (user, id, choices) =>
 	withOwnRequest(user, id, async request => {
 		if (!OPEN_STATUSES.includes(request.status)) throw wrongStatus(request);
 		if (request.paidAt) return null;
 
 		const open = await Payment.findOne({ where: { requestId: id, state: "open" } });
-		// A card that may already have been charged must be followed to its end.
-		if (!open?.cardRef && !(await canBeServed(request))) throw providerUnavailable();
-		if (open)
-			return { attempt: await open.update({ submittedAt: request.now }), resumed: true };
+		const servable = await canBeServed(request);
+		const cardRef = choices.newCard ? null : (await User.findByPk(user.id)).cardRef;
+		if (open && servable && stillWanted(open, cardRef, choices)) {
+			return { attempt: await open.update({ submittedAt: request.now }), is: "resumed" };
+		}
+		if (open) return { attempt: open, is: "unwanted" };
+		if (!servable) throw providerUnavailable();
 
-		const cardRef = newCard ? null : (await User.findByPk(user.id)).cardRef;
 		const attempt = await Payment.create({
 			id: newServiceId(),
 			requestId: id,
@@ -30,12 +49,12 @@ const claimAttempt = (user, id, { rememberCard, newCard }) =>
 			amount: request.price,
 			currency: request.currency,
 			cardRef,
-			rememberCard: Boolean(rememberCard) && !cardRef,
+			rememberCard: Boolean(choices.rememberCard) && !cardRef,
 			createdAt: request.now,
 			submittedAt: request.now,
 		});
 		enqueue(QUEUES.payment, attempt.id, FIRST_CHECK_SECONDS);
-		return { attempt, resumed: false };
+		return { attempt, is: "new" };
 	});
 
 const submit = (user, attempt) =>
@@ -45,26 +64,28 @@ const submit = (user, attempt) =>
 		returnUrl: `${settings.PUBLIC_URL}/payment-return`,
 	});
 
-/** Consent to keep the card is part of a checkout page, so a change of mind needs a new one. */
-const consentChanged = (attempt, { rememberCard = attempt.rememberCard }) =>
-	!attempt.cardRef && rememberCard !== attempt.rememberCard;
+// Where the service has not heard of the attempt, there is no page that could be paid, but a
+// charge to a remembered card may still be on its way. That is left to the reconciling job.
+const withdraw = async ({ id, cardRef }) =>
+	(await cancelPayment(id)) ?? {
+		id,
+		state: cardRef ? "open" : "failed",
+		checkoutUrl: null,
+		error: null,
+	};
 
 const attemptPayment = async (user, id, choices, mayStartOver) => {
-	const { attempt, resumed } = (await claimAttempt(user, id, choices)) ?? {};
+	const { attempt, is } = (await claimAttempt(user, id, choices)) ?? {};
 	if (!attempt) return { checkoutUrl: null };
 
-	const withdrawn = consentChanged(attempt, choices)
-		? await cancelPayment(attempt.id)
-		: null;
-	const report = withdrawn ?? (await submit(user, attempt));
+	const report = await (is === "unwanted" ? withdraw(attempt) : submit(user, attempt));
 	// Success is left to the webhook, or failing that to the reconciling job.
 	if (report.state === "succeeded") return { checkoutUrl: null };
 
 	await recordPayment(report);
 	if (report.state === "open") return { checkoutUrl: report.checkoutUrl };
-	if (resumed && mayStartOver && (!attempt.cardRef || choices.newCard)) {
-		return attemptPayment(user, id, choices, false);
-	}
+	const isOldNews = is === "unwanted" || (is === "resumed" && !attempt.cardRef);
+	if (isOldNews && mayStartOver) return attemptPayment(user, id, choices, false);
 	throw new ApiError(
 		402,
 		"payment_declined",
