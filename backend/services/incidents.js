@@ -2,6 +2,7 @@ import { inTransaction } from "../config/database.js";
 import { conflict, notFound } from "../errors.js";
 import { Incident } from "../models/Incident.js";
 import { lockOpenRequestOf } from "../models/ServiceRequest.js";
+import { applyDeadline } from "./lifecycle.js";
 import { describePlace } from "./places.js";
 import { findOwnVehicle } from "./vehicles.js";
 
@@ -11,14 +12,15 @@ export const createIncident = async (user, details) => {
 	return Incident.create({ ...details, address, customerId: user.id });
 };
 
-/** Locks the incident, then its open request, if it has one. */
+/** Locks the incident, then its open request, if it has one whose time is not up. */
 export const lockOwnIncident = async (user, id) => {
 	const incident = await Incident.findOne({
 		where: { id, customerId: user.id },
 		lock: "NO KEY UPDATE",
 	});
 	if (!incident) throw notFound("incident");
-	return { incident, open: await lockOpenRequestOf(id) };
+	const open = await lockOpenRequestOf(id);
+	return { incident, open: open && (await applyDeadline(open)) ? null : open };
 };
 
 export const requestInProgress = () =>

@@ -8,13 +8,7 @@ import { findOffer } from "../models/ProviderListing.js";
 import { readDetail } from "../models/RequestDetail.js";
 import { lockRequest, readNeed, savePaymentRef } from "../models/ServiceRequest.js";
 import { User } from "../models/User.js";
-import {
-	PAY_WITHIN_SECONDS,
-	SYSTEM,
-	applyDeadline,
-	move,
-	orderRefund,
-} from "./lifecycle.js";
+import { SYSTEM, applyDeadline, move, orderRefund } from "./lifecycle.js";
 
 export const FIRST_CHECK_SECONDS = 3;
 
@@ -23,6 +17,15 @@ const NEVER_ARRIVED_SECONDS = 20;
 
 // A failed payment can still succeed later, and its webhook can be lost.
 const WATCH_FAILED_SECONDS = 24 * 3600;
+
+// The longest that a paying customer waits when the webhook does not come.
+const CUSTOMER_WAITS_SECONDS = 15;
+
+export const LONGEST_WAIT_SECONDS = 3600;
+
+/** The longer something has been undecided, the less often the service is asked. */
+export const nextCheckSeconds = age =>
+	Math.min(Math.max(age / 5, 2), LONGEST_WAIT_SECONDS);
 
 export const canBeServed = async request =>
 	Boolean(await findOffer(request.providerId, await readNeed(request.id)));
@@ -105,10 +108,13 @@ export const reconcilePayment = async id => {
 		const report = await (unwanted ? cancelPayment(id) : fetchPayment(id));
 		await (report ? recordPayment(report) : recordNeverArrived(payment, serverTime));
 		if (report?.state === "succeeded") return null;
-		if (payment.state === "failed" && age > WATCH_FAILED_SECONDS) return null;
+		const mayStillLand =
+			payment.state === "open" || (report?.state === "open" && !report.checkoutUrl);
+		if (!mayStillLand && age > WATCH_FAILED_SECONDS) return null;
 	} catch (error) {
 		if (!(error instanceof GatewayError)) throw error;
 		logger.warn({ err: error, paymentId: id }, "a payment could not be checked");
 	}
-	return Math.min(Math.max(age / 5, 2), age < PAY_WITHIN_SECONDS ? 15 : 3600);
+	const wait = nextCheckSeconds(age);
+	return status === "awaiting_payment" ? Math.min(wait, CUSTOMER_WAITS_SECONDS) : wait;
 };

@@ -4,11 +4,10 @@ import { newServiceId, refundPayment } from "../gateways/payment.js";
 import { closeCases, openCase } from "../models/Case.js";
 import { Refund } from "../models/Refund.js";
 import { SYSTEM, move } from "./lifecycle.js";
-import { underRequestLock } from "./payments.js";
+import { LONGEST_WAIT_SECONDS, nextCheckSeconds, underRequestLock } from "./payments.js";
 
 const FAILURES_BEFORE_CASE = 5;
 const SLOW_REFUND_SECONDS = 3 * 24 * 3600;
-const LONGEST_WAIT_SECONDS = 3600;
 
 const openRefundCase = ({ requestId }, reason) =>
 	openCase({ requestId, kind: "refund_failed", reason });
@@ -34,6 +33,17 @@ const recordFailure = (refund, { error, failedId }) =>
 		return Math.min(2 ** (refund.failures - 1), LONGEST_WAIT_SECONDS);
 	});
 
+// Under the lock, or a case opened just as the refund succeeds would never be closed.
+const recordPending = refund =>
+	underRequestLock(refund, async request => {
+		if (refund.state === "succeeded") return null;
+		const age = (request.now - refund.createdAt) / 1000;
+		if (age > SLOW_REFUND_SECONDS) {
+			await openRefundCase(refund, "The refund is still pending.");
+		}
+		return nextCheckSeconds(age);
+	});
+
 /** The job behind every refund. It never gives up, and gives the seconds until its next try. */
 export const settleRefund = async paymentId => {
 	const refund = await Refund.findByPk(paymentId);
@@ -56,8 +66,5 @@ export const settleRefund = async paymentId => {
 			failedId: id,
 		});
 	}
-	const age = (Date.now() - refund.createdAt) / 1000;
-	if (age > SLOW_REFUND_SECONDS)
-		await openRefundCase(refund, "The refund is still pending.");
-	return Math.min(Math.max(age / 5, 2), LONGEST_WAIT_SECONDS);
+	return recordPending(refund);
 };

@@ -32,6 +32,6 @@ export const receiveWebhook = async (rawBody, headers) => {
 	const event = readWebhook(rawBody, headers);
 	if (!event)
 		throw new ApiError(401, "bad_signature", "The signature does not match the body.");
-	if (event.payment) await onPayment(event.payment);
-	if (event.refund) await onRefund(event.refund);
+	if (event.payment?.id) await onPayment(event.payment);
+	if (event.refund?.id) await onRefund(event.refund);
 };
