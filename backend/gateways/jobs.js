@@ -11,9 +11,10 @@ export const QUEUES = {
 };
 
 // A job that a crash interrupted is taken again once it expires and the next maintenance
-// has run, so these two must add up to under a minute. No job's outside calls take as long.
-const EXPIRE_SECONDS = 30;
-const MAINTENANCE_SECONDS = 10;
+// has run. pg-boss can skip every other maintenance, so that is up to 30 s, of the minute
+// that is promised. A job's outside calls take 10 s at most.
+const EXPIRE_SECONDS = 20;
+const MAINTENANCE_SECONDS = 5;
 
 /** Set by `openJobs`. It shares our connections, and so our transactions. */
 export let boss;
@@ -35,7 +36,7 @@ export const createQueues = async () => {
 	for (const name of Object.values(QUEUES)) {
 		await boss.createQueue(name, {
 			expireInSeconds: EXPIRE_SECONDS,
-			retryDelay: 3,
+			retryDelay: 0,
 			// Money waits on these jobs, so neither failures nor a long outage may drop one.
 			retryLimit: 1_000_000_000,
 			retentionMinutes: 10 * 365 * 24 * 60,

@@ -4,7 +4,6 @@ import { boss, dueJobs, enqueue } from "../gateways/jobs.js";
 import { repeat } from "./repeat.js";
 
 const POLL_MS = 500;
-const CONCURRENCY = 50;
 const AFTER_ERROR_SECONDS = 3;
 
 /**
@@ -14,7 +13,7 @@ const AFTER_ERROR_SECONDS = 3;
  * pg-boss's own `work` waits for a whole batch, so one slow outside call would hold up every
  * refund behind it, and it crashes the process if the database goes away as a batch ends.
  */
-export const workQueue = (name, handle) => {
+export const workQueue = (name, handle, concurrency = 50) => {
 	const running = new Set();
 	let finished = [];
 	let backlog = false;
@@ -43,13 +42,13 @@ export const workQueue = (name, handle) => {
 
 	const poller = repeat(name, POLL_MS, async () => {
 		await settleFinished();
-		const batchSize = CONCURRENCY - running.size;
+		const batchSize = concurrency - running.size;
 		const jobs = batchSize ? await boss.fetch(name, { batchSize, priority: false }) : [];
 		backlog = jobs.length === batchSize;
 		for (const job of jobs) {
 			const task = run(job).then(() => {
 				running.delete(task);
-				if (backlog && running.size <= CONCURRENCY / 2) poller.wake();
+				if (backlog && running.size <= concurrency / 2) poller.wake();
 			});
 			running.add(task);
 		}
