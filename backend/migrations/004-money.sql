@@ -36,7 +36,16 @@ CREATE TABLE wallet_entries (
 	kind text NOT NULL CHECK (kind IN ('earning', 'reversal')),
 	amount integer NOT NULL,
 	created_at timestamptz NOT NULL DEFAULT now(),
+	reverses text GENERATED ALWAYS AS (CASE kind WHEN 'reversal' THEN 'earning' END) STORED,
 	UNIQUE (request_id, kind),
+	FOREIGN KEY (request_id, reverses) REFERENCES wallet_entries (request_id, kind),
 	CHECK (CASE kind WHEN 'earning' THEN amount >= 0 ELSE amount <= 0 END)
 );
 CREATE INDEX ON wallet_entries (provider_id, id) INCLUDE (amount);
+
+CREATE FUNCTION refuse_wallet_edit() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+	RAISE 'Wallet entries are never edited: add a reversal.' USING ERRCODE = 'restrict_violation';
+END $$;
+CREATE TRIGGER refuse_wallet_edit BEFORE UPDATE OR DELETE ON wallet_entries FOR EACH ROW
+	EXECUTE FUNCTION refuse_wallet_edit();

@@ -1,9 +1,8 @@
 import { settings } from "../config/settings.js";
-import { listWalletEntries, sumWallet } from "../models/WalletEntry.js";
+import { readWalletPage } from "../models/WalletEntry.js";
 import { toPage } from "../models/paging.js";
 
-export const readWallet = async (providerId, cursor) => ({
-	total: await sumWallet(providerId),
-	currency: settings.CURRENCY,
-	...toPage(await listWalletEntries(providerId, cursor), entry => entry.id),
-});
+export const readWallet = async (providerId, cursor) => {
+	const { total, entries } = await readWalletPage(providerId, cursor);
+	return { total, currency: settings.CURRENCY, ...toPage(entries, entry => entry.id) };
+};

@@ -92,6 +92,12 @@ BEGIN
 	WHERE user_id = NEW.provider_id;
 	RETURN NULL;
 END $$;
+CREATE FUNCTION public.refuse_wallet_edit() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+BEGIN
+	RAISE 'Wallet entries are never edited: add a reversal.' USING ERRCODE = 'restrict_violation';
+END $$;
 SET default_tablespace = '';
 SET default_table_access_method = heap;
 CREATE TABLE pgboss.archive (
@@ -524,6 +530,11 @@ CREATE TABLE public.wallet_entries (
     kind text NOT NULL,
     amount integer NOT NULL,
     created_at timestamp with time zone DEFAULT now() NOT NULL,
+    reverses text GENERATED ALWAYS AS (
+CASE kind
+    WHEN 'reversal'::text THEN 'earning'::text
+    ELSE NULL::text
+END) STORED,
     CONSTRAINT wallet_entries_check CHECK (
 CASE kind
     WHEN 'earning'::text THEN (amount >= 0)
@@ -547,48 +558,48 @@ ALTER TABLE ONLY public.socket_io_attachments ALTER COLUMN id SET DEFAULT nextva
 COPY pgboss.archive (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy, archived_on) FROM stdin;
 \.
 COPY pgboss.j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
-543e3a51-e26d-43d8-9eeb-f60ebce52b2a	text-notification	0	{"id": "1"}	created	1000000000	0	3	f	2027-01-06 06:05:44.664024+00	\N	\N	\N	00:00:30	2027-01-06 06:05:24.664024+00	\N	2037-01-03 06:05:44.664024+00	\N	\N	standard
-0f5c52a7-dd3f-4ec3-9eb3-968552359e97	text-notification	0	{"id": "3"}	created	1000000000	0	3	f	2027-01-06 06:05:44.738395+00	\N	\N	\N	00:00:30	2027-01-06 06:05:24.738395+00	\N	2037-01-03 06:05:44.738395+00	\N	\N	standard
-ff582aef-3b0f-4335-9ed9-19c48452c6fe	text-notification	0	{"id": "6"}	created	1000000000	0	3	f	2027-01-06 06:05:44.807232+00	\N	\N	\N	00:00:30	2027-01-06 06:05:24.807232+00	\N	2037-01-03 06:05:44.807232+00	\N	\N	standard
-a58ab1cb-8cba-4547-bdf8-1b2bf8a7b15f	text-notification	0	{"id": "8"}	created	1000000000	0	3	f	2027-01-06 06:05:44.875385+00	\N	\N	\N	00:00:30	2027-01-06 06:05:24.875385+00	\N	2037-01-03 06:05:44.875385+00	\N	\N	standard
-1ef88803-58cd-4f26-abcd-d04479a261f9	text-notification	0	{"id": "10"}	created	1000000000	0	3	f	2027-01-06 06:05:44.94738+00	\N	\N	\N	00:00:30	2027-01-06 06:05:24.94738+00	\N	2037-01-03 06:05:44.94738+00	\N	\N	standard
-02835c71-17b2-487b-b665-84e08fbee81f	text-notification	0	{"id": "12"}	created	1000000000	0	3	f	2027-01-06 06:05:45.020021+00	\N	\N	\N	00:00:30	2027-01-06 06:05:25.020021+00	\N	2037-01-03 06:05:45.020021+00	\N	\N	standard
+aa5f3326-8c62-48b7-8bf9-98b9bb7219f4	text-notification	0	{"id": "1"}	created	1000000000	0	0	f	2027-01-06 06:12:20.635049+00	\N	\N	\N	00:00:20	2027-01-06 06:12:00.635049+00	\N	2037-01-03 06:12:20.635049+00	\N	\N	standard
+140856e1-29c1-4730-b42f-ddf0c08d1b66	text-notification	0	{"id": "3"}	created	1000000000	0	0	f	2027-01-06 06:12:20.824333+00	\N	\N	\N	00:00:20	2027-01-06 06:12:00.824333+00	\N	2037-01-03 06:12:20.824333+00	\N	\N	standard
+0ff1e36f-642b-4959-a05e-e744fa0d257f	text-notification	0	{"id": "6"}	created	1000000000	0	0	f	2027-01-06 06:12:21.161927+00	\N	\N	\N	00:00:20	2027-01-06 06:12:01.161927+00	\N	2037-01-03 06:12:21.161927+00	\N	\N	standard
+ef5e6de2-dc9d-4791-91db-39d2048d5ee0	text-notification	0	{"id": "8"}	created	1000000000	0	0	f	2027-01-06 06:12:21.326632+00	\N	\N	\N	00:00:20	2027-01-06 06:12:01.326632+00	\N	2037-01-03 06:12:21.326632+00	\N	\N	standard
+fd69117c-0fb8-4f0c-9a4d-6282c26e9773	text-notification	0	{"id": "10"}	created	1000000000	0	0	f	2027-01-06 06:12:21.781538+00	\N	\N	\N	00:00:20	2027-01-06 06:12:01.781538+00	\N	2037-01-03 06:12:21.781538+00	\N	\N	standard
+19bb226b-3f26-493d-a93e-a4b1cf8022c0	text-notification	0	{"id": "12"}	created	1000000000	0	0	f	2027-01-06 06:12:21.879927+00	\N	\N	\N	00:00:20	2027-01-06 06:12:01.879927+00	\N	2037-01-03 06:12:21.879927+00	\N	\N	standard
 \.
 COPY pgboss.j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
-8787d3b5-2fd4-45a9-9a0e-48480bd377bd	reconcile-payment	0	{"id": "54498a070ae281ea8519c27629812a"}	created	1000000000	0	3	f	2027-01-06 06:05:27.625482+00	\N	\N	\N	00:00:30	2027-01-06 06:05:24.625482+00	\N	2037-01-03 06:05:27.625482+00	\N	\N	standard
-2ef0f6d8-4a8a-4499-899e-edbf802a74e9	reconcile-payment	0	{"id": "623c2f99734618830726a991bf1ad1"}	created	1000000000	0	3	f	2027-01-06 06:05:27.788671+00	\N	\N	\N	00:00:30	2027-01-06 06:05:24.788671+00	\N	2037-01-03 06:05:27.788671+00	\N	\N	standard
-80ffa3af-fd82-42bc-8b22-a181901885f0	reconcile-payment	0	{"id": "4db68ea6d7f106b2d5fc76ef57d9cf"}	created	1000000000	0	3	f	2027-01-06 06:05:27.926542+00	\N	\N	\N	00:00:30	2027-01-06 06:05:24.926542+00	\N	2037-01-03 06:05:27.926542+00	\N	\N	standard
+558de630-a62f-4d3a-ae23-271326ed3f4e	reconcile-payment	0	{"id": "e9e53892756c7349eedcffd695f9c8"}	created	1000000000	0	0	f	2027-01-06 06:12:03.417619+00	\N	\N	\N	00:00:20	2027-01-06 06:12:00.417619+00	\N	2037-01-03 06:12:03.417619+00	\N	\N	standard
+1eb6517a-6623-4455-8339-caf007e475d0	reconcile-payment	0	{"id": "067e3f7ad3e9d929a162c6a57a7105"}	created	1000000000	0	0	f	2027-01-06 06:12:04.030425+00	\N	\N	\N	00:00:20	2027-01-06 06:12:01.030425+00	\N	2037-01-03 06:12:04.030425+00	\N	\N	standard
+155c1f43-455d-4eaf-aa0c-c70a901c506b	reconcile-payment	0	{"id": "a51c7e3106f8ed1fe53fe0471f1416"}	created	1000000000	0	0	f	2027-01-06 06:12:04.647118+00	\N	\N	\N	00:00:20	2027-01-06 06:12:01.647118+00	\N	2037-01-03 06:12:04.647118+00	\N	\N	standard
 \.
 COPY pgboss.jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784 (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
 \.
 COPY pgboss.jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
-5b7e0dda-6a47-4a4c-bfde-1ff9aacb1d30	request-deadline	0	{"id": "64de4f68-98c4-4c5c-af8b-be3c70c8b7e5"}	created	1000000000	0	3	f	2027-01-06 06:20:24.601971+00	\N	\N	\N	00:00:30	2027-01-06 06:05:24.601971+00	\N	2037-01-03 06:20:24.601971+00	\N	\N	standard
-136fbf3e-3981-4f90-9a89-1b1214f14970	request-deadline	0	{"id": "64de4f68-98c4-4c5c-af8b-be3c70c8b7e5"}	created	1000000000	0	3	f	2027-01-06 06:10:24.664024+00	\N	\N	\N	00:00:30	2027-01-06 06:05:24.664024+00	\N	2037-01-03 06:10:24.664024+00	\N	\N	standard
-6365ecab-8f4b-4ef1-ad77-b6f94c7bf0aa	request-deadline	0	{"id": "0609f200-bdb1-492c-b1f2-15fa171c25c3"}	created	1000000000	0	3	f	2027-01-06 06:20:24.779656+00	\N	\N	\N	00:00:30	2027-01-06 06:05:24.779656+00	\N	2037-01-03 06:20:24.779656+00	\N	\N	standard
-07b4d7b3-6922-4934-9d06-5c7be883cc3f	request-deadline	0	{"id": "0609f200-bdb1-492c-b1f2-15fa171c25c3"}	created	1000000000	0	3	f	2027-01-06 06:10:24.807232+00	\N	\N	\N	00:00:30	2027-01-06 06:05:24.807232+00	\N	2037-01-03 06:10:24.807232+00	\N	\N	standard
-0cbfbed8-e1ec-4cb7-ac07-5e1e81ff227e	request-deadline	0	{"id": "340e3447-ae5c-44f6-962a-378ca66a4619"}	created	1000000000	0	3	f	2027-01-06 06:20:24.913591+00	\N	\N	\N	00:00:30	2027-01-06 06:05:24.913591+00	\N	2037-01-03 06:20:24.913591+00	\N	\N	standard
-f8e1da64-b6ff-4367-942a-4492df896ae4	request-deadline	0	{"id": "340e3447-ae5c-44f6-962a-378ca66a4619"}	created	1000000000	0	3	f	2027-01-06 06:10:24.94738+00	\N	\N	\N	00:00:30	2027-01-06 06:05:24.94738+00	\N	2037-01-03 06:10:24.94738+00	\N	\N	standard
+5e14192a-2d1b-4699-8f26-12be12c42f32	request-deadline	0	{"id": "159b51c6-cae5-4712-a477-0097657455d6"}	created	1000000000	0	0	f	2027-01-06 06:27:00.286812+00	\N	\N	\N	00:00:20	2027-01-06 06:12:00.286812+00	\N	2037-01-03 06:27:00.286812+00	\N	\N	standard
+ee5783ff-1045-44f2-b1a6-6bdd137adac6	request-deadline	0	{"id": "159b51c6-cae5-4712-a477-0097657455d6"}	created	1000000000	0	0	f	2027-01-06 06:17:00.635049+00	\N	\N	\N	00:00:20	2027-01-06 06:12:00.635049+00	\N	2037-01-03 06:17:00.635049+00	\N	\N	standard
+4f9917d7-5b41-4c7b-8fcc-7ac02d128434	request-deadline	0	{"id": "9ed935e4-8faa-4577-99f1-b3cfa021d41a"}	created	1000000000	0	0	f	2027-01-06 06:27:01.000835+00	\N	\N	\N	00:00:20	2027-01-06 06:12:01.000835+00	\N	2037-01-03 06:27:01.000835+00	\N	\N	standard
+ec2d1a60-72e2-4d86-91cf-20950b5a70ce	request-deadline	0	{"id": "9ed935e4-8faa-4577-99f1-b3cfa021d41a"}	created	1000000000	0	0	f	2027-01-06 06:17:01.161927+00	\N	\N	\N	00:00:20	2027-01-06 06:12:01.161927+00	\N	2037-01-03 06:17:01.161927+00	\N	\N	standard
+9d31741c-27e1-42ef-829a-ba95faf5c24f	request-deadline	0	{"id": "99476605-9d0d-41d5-9407-f713d63c9fe4"}	created	1000000000	0	0	f	2027-01-06 06:27:01.584033+00	\N	\N	\N	00:00:20	2027-01-06 06:12:01.584033+00	\N	2037-01-03 06:27:01.584033+00	\N	\N	standard
+c36c9d7f-5732-4018-97c7-f9a5fb3336ef	request-deadline	0	{"id": "99476605-9d0d-41d5-9407-f713d63c9fe4"}	created	1000000000	0	0	f	2027-01-06 06:17:01.781538+00	\N	\N	\N	00:00:20	2027-01-06 06:12:01.781538+00	\N	2037-01-03 06:17:01.781538+00	\N	\N	standard
 \.
 COPY pgboss.queue (name, policy, retry_limit, retry_delay, retry_backoff, expire_seconds, retention_minutes, dead_letter, partition_name, created_on, updated_on) FROM stdin;
-request-deadline	standard	1000000000	3	\N	30	5256000	\N	jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c	2027-01-06 06:05:22.884609+00	2027-01-06 06:05:22.884609+00
-reconcile-payment	standard	1000000000	3	\N	30	5256000	\N	j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c	2027-01-06 06:05:22.884609+00	2027-01-06 06:05:22.884609+00
-settle-refund	standard	1000000000	3	\N	30	5256000	\N	jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784	2027-01-06 06:05:22.884609+00	2027-01-06 06:05:22.884609+00
-text-notification	standard	1000000000	3	\N	30	5256000	\N	j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca	2027-01-06 06:05:22.884609+00	2027-01-06 06:05:22.884609+00
+request-deadline	standard	1000000000	0	\N	20	5256000	\N	jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c	2027-01-06 06:11:53.073869+00	2027-01-06 06:11:53.073869+00
+reconcile-payment	standard	1000000000	0	\N	20	5256000	\N	j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c	2027-01-06 06:11:53.073869+00	2027-01-06 06:11:53.073869+00
+settle-refund	standard	1000000000	0	\N	20	5256000	\N	jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784	2027-01-06 06:11:53.073869+00	2027-01-06 06:11:53.073869+00
+text-notification	standard	1000000000	0	\N	20	5256000	\N	j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca	2027-01-06 06:11:53.073869+00	2027-01-06 06:11:53.073869+00
 \.
 COPY pgboss.schedule (name, cron, timezone, data, options, created_on, updated_on) FROM stdin;
 \.
 COPY pgboss.subscription (event, name, created_on, updated_on) FROM stdin;
 \.
 COPY pgboss.version (version, maintained_on, cron_on, monitored_on) FROM stdin;
-24	\N	\N	\N
+24	2027-01-06 06:11:58.074374+00	\N	\N
 \.
 COPY public.cases (id, request_id, kind, opened_by, reason, note, created_at, closed_at) FROM stdin;
-1	340e3447-ae5c-44f6-962a-378ca66a4619	dispute	2643e5ca-c587-428f-b0f6-db19c2ef7444	Still waiting	\N	2027-01-06 06:05:25.030317+00	\N
+1	99476605-9d0d-41d5-9407-f713d63c9fe4	dispute	b2b7dfe6-c39f-4240-ae54-9166567947fe	Still waiting	\N	2027-01-06 06:12:01.913958+00	\N
 \.
 COPY public.incidents (id, customer_id, vehicle_id, problem_type, note, lat, lng, address, created_at) FROM stdin;
-160c1a24-df0d-471a-8eb9-daee4bcda5c7	2643e5ca-c587-428f-b0f6-db19c2ef7444	2c2431eb-374f-4d7c-9139-d7dcf4e9331a	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 06:05:24.595698+00
-093c50a3-ae1c-4c59-a718-58ed278d7b41	2643e5ca-c587-428f-b0f6-db19c2ef7444	2c2431eb-374f-4d7c-9139-d7dcf4e9331a	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 06:05:24.775565+00
-f18266e0-cad6-4322-833c-0addaa61b221	2643e5ca-c587-428f-b0f6-db19c2ef7444	2c2431eb-374f-4d7c-9139-d7dcf4e9331a	flat_tyre	Northbound, past exit 12 <b>'%' 🚗	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 06:05:24.909114+00
+552fe4bb-c4ac-40ce-ae52-43a11cb0029a	b2b7dfe6-c39f-4240-ae54-9166567947fe	86f1d390-85a4-491a-aaaa-71537d2dab34	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 06:12:00.24354+00
+b90c23f6-5b18-462f-bbe3-8f9b61d0993d	b2b7dfe6-c39f-4240-ae54-9166567947fe	86f1d390-85a4-491a-aaaa-71537d2dab34	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 06:12:00.984283+00
+04bb7d11-3104-4e91-a676-1a2edaa10971	b2b7dfe6-c39f-4240-ae54-9166567947fe	86f1d390-85a4-491a-aaaa-71537d2dab34	flat_tyre	Northbound, past exit 12 <b>'%' 🚗	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 06:12:01.560091+00
 \.
 COPY public.migrations (name) FROM stdin;
 001-accounts.sql
@@ -598,92 +609,92 @@ COPY public.migrations (name) FROM stdin;
 005-office.sql
 \.
 COPY public.notifications (id, user_id, kind, request_id, sent_at, read_at, texted_at) FROM stdin;
-1	eaf5753e-4b4a-4ce5-80c7-c469bd7f4034	new_request	64de4f68-98c4-4c5c-af8b-be3c70c8b7e5	2027-01-06 06:05:24.664024+00	\N	\N
-2	2643e5ca-c587-428f-b0f6-db19c2ef7444	received	64de4f68-98c4-4c5c-af8b-be3c70c8b7e5	2027-01-06 06:05:24.729618+00	\N	\N
-3	2643e5ca-c587-428f-b0f6-db19c2ef7444	accepted	64de4f68-98c4-4c5c-af8b-be3c70c8b7e5	2027-01-06 06:05:24.738395+00	\N	\N
-4	eaf5753e-4b4a-4ce5-80c7-c469bd7f4034	arrived	64de4f68-98c4-4c5c-af8b-be3c70c8b7e5	2027-01-06 06:05:24.748557+00	\N	\N
-5	2643e5ca-c587-428f-b0f6-db19c2ef7444	completed	64de4f68-98c4-4c5c-af8b-be3c70c8b7e5	2027-01-06 06:05:24.755455+00	\N	\N
-6	eaf5753e-4b4a-4ce5-80c7-c469bd7f4034	new_request	0609f200-bdb1-492c-b1f2-15fa171c25c3	2027-01-06 06:05:24.807232+00	\N	\N
-7	2643e5ca-c587-428f-b0f6-db19c2ef7444	received	0609f200-bdb1-492c-b1f2-15fa171c25c3	2027-01-06 06:05:24.867862+00	\N	\N
-8	2643e5ca-c587-428f-b0f6-db19c2ef7444	refused	0609f200-bdb1-492c-b1f2-15fa171c25c3	2027-01-06 06:05:24.875385+00	\N	\N
-9	2643e5ca-c587-428f-b0f6-db19c2ef7444	refunded	0609f200-bdb1-492c-b1f2-15fa171c25c3	2027-01-06 06:05:24.889134+00	\N	\N
-10	eaf5753e-4b4a-4ce5-80c7-c469bd7f4034	new_request	340e3447-ae5c-44f6-962a-378ca66a4619	2027-01-06 06:05:24.94738+00	\N	\N
-11	2643e5ca-c587-428f-b0f6-db19c2ef7444	received	340e3447-ae5c-44f6-962a-378ca66a4619	2027-01-06 06:05:25.012322+00	\N	\N
-12	2643e5ca-c587-428f-b0f6-db19c2ef7444	accepted	340e3447-ae5c-44f6-962a-378ca66a4619	2027-01-06 06:05:25.020021+00	\N	\N
+1	557bb159-df69-4844-9358-86c5ec414246	new_request	159b51c6-cae5-4712-a477-0097657455d6	2027-01-06 06:12:00.635049+00	\N	\N
+2	b2b7dfe6-c39f-4240-ae54-9166567947fe	received	159b51c6-cae5-4712-a477-0097657455d6	2027-01-06 06:12:00.781535+00	\N	\N
+3	b2b7dfe6-c39f-4240-ae54-9166567947fe	accepted	159b51c6-cae5-4712-a477-0097657455d6	2027-01-06 06:12:00.824333+00	\N	\N
+4	557bb159-df69-4844-9358-86c5ec414246	arrived	159b51c6-cae5-4712-a477-0097657455d6	2027-01-06 06:12:00.869722+00	\N	\N
+5	b2b7dfe6-c39f-4240-ae54-9166567947fe	completed	159b51c6-cae5-4712-a477-0097657455d6	2027-01-06 06:12:00.896994+00	\N	\N
+6	557bb159-df69-4844-9358-86c5ec414246	new_request	9ed935e4-8faa-4577-99f1-b3cfa021d41a	2027-01-06 06:12:01.161927+00	\N	\N
+7	b2b7dfe6-c39f-4240-ae54-9166567947fe	received	9ed935e4-8faa-4577-99f1-b3cfa021d41a	2027-01-06 06:12:01.282009+00	\N	\N
+8	b2b7dfe6-c39f-4240-ae54-9166567947fe	refused	9ed935e4-8faa-4577-99f1-b3cfa021d41a	2027-01-06 06:12:01.326632+00	\N	\N
+9	b2b7dfe6-c39f-4240-ae54-9166567947fe	refunded	9ed935e4-8faa-4577-99f1-b3cfa021d41a	2027-01-06 06:12:01.406524+00	\N	\N
+10	557bb159-df69-4844-9358-86c5ec414246	new_request	99476605-9d0d-41d5-9407-f713d63c9fe4	2027-01-06 06:12:01.781538+00	\N	\N
+11	b2b7dfe6-c39f-4240-ae54-9166567947fe	received	99476605-9d0d-41d5-9407-f713d63c9fe4	2027-01-06 06:12:01.840361+00	\N	\N
+12	b2b7dfe6-c39f-4240-ae54-9166567947fe	accepted	99476605-9d0d-41d5-9407-f713d63c9fe4	2027-01-06 06:12:01.879927+00	\N	\N
 \.
 COPY public.operator_actions (id, operator_id, action, provider_id, request_id, reason, created_at) FROM stdin;
-1	51646f5e-e43f-463d-bc18-34141288e568	approve	eaf5753e-4b4a-4ce5-80c7-c469bd7f4034	\N	\N	2027-01-06 06:05:24.551442+00
+1	8423fd32-c176-4442-866e-eb15a2851f78	approve	557bb159-df69-4844-9358-86c5ec414246	\N	\N	2027-01-06 06:12:00.055325+00
 \.
 COPY public.payments (id, request_id, state, amount, currency, card_ref, remember_card, checkout_url, error, created_at, submitted_at) FROM stdin;
-54498a070ae281ea8519c27629812a	64de4f68-98c4-4c5c-af8b-be3c70c8b7e5	succeeded	10000	USD	\N	f	http://127.0.0.1:41791/trial/checkout/payment_link/roadside_trial/54498a070ae281ea8519c27629812a	\N	2027-01-06 06:05:24.626+00	2027-01-06 06:05:24.626+00
-623c2f99734618830726a991bf1ad1	0609f200-bdb1-492c-b1f2-15fa171c25c3	succeeded	10000	USD	\N	f	http://127.0.0.1:41791/trial/checkout/payment_link/roadside_trial/623c2f99734618830726a991bf1ad1	\N	2027-01-06 06:05:24.788+00	2027-01-06 06:05:24.788+00
-4db68ea6d7f106b2d5fc76ef57d9cf	340e3447-ae5c-44f6-962a-378ca66a4619	succeeded	10000	USD	\N	f	http://127.0.0.1:41791/trial/checkout/payment_link/roadside_trial/4db68ea6d7f106b2d5fc76ef57d9cf	\N	2027-01-06 06:05:24.926+00	2027-01-06 06:05:24.926+00
+e9e53892756c7349eedcffd695f9c8	159b51c6-cae5-4712-a477-0097657455d6	succeeded	10000	USD	\N	f	http://127.0.0.1:37021/trial/checkout/payment_link/roadside_trial/e9e53892756c7349eedcffd695f9c8	\N	2027-01-06 06:12:00.422+00	2027-01-06 06:12:00.422+00
+067e3f7ad3e9d929a162c6a57a7105	9ed935e4-8faa-4577-99f1-b3cfa021d41a	succeeded	10000	USD	\N	f	http://127.0.0.1:37021/trial/checkout/payment_link/roadside_trial/067e3f7ad3e9d929a162c6a57a7105	\N	2027-01-06 06:12:01.031+00	2027-01-06 06:12:01.031+00
+a51c7e3106f8ed1fe53fe0471f1416	99476605-9d0d-41d5-9407-f713d63c9fe4	succeeded	10000	USD	\N	f	http://127.0.0.1:37021/trial/checkout/payment_link/roadside_trial/a51c7e3106f8ed1fe53fe0471f1416	\N	2027-01-06 06:12:01.647+00	2027-01-06 06:12:01.647+00
 \.
 COPY public.phone_codes (id, phone, purpose, code_hash, account, tries, anonymous_tries, sent_at) FROM stdin;
 \.
 COPY public.price_items (provider_id, problem_type, amount, currency) FROM stdin;
-eaf5753e-4b4a-4ce5-80c7-c469bd7f4034	flat_tyre	10000	USD
+557bb159-df69-4844-9358-86c5ec414246	flat_tyre	10000	USD
 \.
 COPY public.provider_positions (provider_id, point, lat, lng, seen_at) FROM stdin;
-eaf5753e-4b4a-4ce5-80c7-c469bd7f4034	(0.6998922568247805, 0.0944662035014895, 0.7079738450202314)	45.0703	7.6869	2027-01-06 06:05:24.564801+00
+557bb159-df69-4844-9358-86c5ec414246	(0.6998922568247805, 0.0944662035014895, 0.7079738450202314)	45.0703	7.6869	2027-01-06 06:12:00.098159+00
 \.
 COPY public.provider_profiles (user_id, business_name, kind, vehicle_types, base_lat, base_lng, status, status_reason, available, busy, rating_sum, rating_count, created_at) FROM stdin;
-eaf5753e-4b4a-4ce5-80c7-c469bd7f4034	Ridge Road Towing	both	{car,motorcycle}	45.0703	7.6869	approved	\N	t	t	4	1	2027-01-06 06:05:24.46132+00
+557bb159-df69-4844-9358-86c5ec414246	Ridge Road Towing	both	{car,motorcycle}	45.0703	7.6869	approved	\N	t	t	4	1	2027-01-06 06:11:59.683339+00
 \.
 COPY public.rate_limits (key, points, expire) FROM stdin;
-codesByPhoneAndAddress:+12025550101 127.0.0.1	1	1799219124242
-codesByPhone:+12025550101	1	1799219124242
-codesByPhoneAndAddress:+12025550102 127.0.0.1	1	1799219124376
-codesByPhone:+12025550102	1	1799219124377
-codesByAddress:127.0.0.1	2	1799219124243
-accountCallsByAddress:127.0.0.1	5	1799215824224
-signInsByPhone:+12025550103	1	1799219124480
-writesByUser:2643e5ca-c587-428f-b0f6-db19c2ef7444	7	1799215584361
-paymentsByUser:2643e5ca-c587-428f-b0f6-db19c2ef7444	3	1799215584624
-reportsByUser:2643e5ca-c587-428f-b0f6-db19c2ef7444	1	1799219125029
+codesByPhoneAndAddress:+12025550101 127.0.0.1	1	1799219518464
+codesByPhone:+12025550101	1	1799219518466
+codesByPhoneAndAddress:+12025550102 127.0.0.1	1	1799219519199
+codesByPhone:+12025550102	1	1799219519206
+codesByAddress:127.0.0.1	2	1799219518467
+accountCallsByAddress:127.0.0.1	5	1799216218358
+signInsByPhone:+12025550103	1	1799219519792
+writesByUser:b2b7dfe6-c39f-4240-ae54-9166567947fe	7	1799215979054
+paymentsByUser:b2b7dfe6-c39f-4240-ae54-9166567947fe	3	1799215980407
+reportsByUser:b2b7dfe6-c39f-4240-ae54-9166567947fe	1	1799219521912
 \.
 COPY public.ratings (request_id, stars, comment, created_at) FROM stdin;
-64de4f68-98c4-4c5c-af8b-be3c70c8b7e5	4	Quick	2027-01-06 06:05:24.765034+00
+159b51c6-cae5-4712-a477-0097657455d6	4	Quick	2027-01-06 06:12:00.934143+00
 \.
 COPY public.refunds (payment_id, request_id, service_id, state, failures, error, created_at, settled_at) FROM stdin;
-623c2f99734618830726a991bf1ad1	0609f200-bdb1-492c-b1f2-15fa171c25c3	1e79643864ac1b01955e9d640395fe	succeeded	0	\N	2027-01-06 06:05:24.875385+00	2027-01-06 06:05:24.889+00
+067e3f7ad3e9d929a162c6a57a7105	9ed935e4-8faa-4577-99f1-b3cfa021d41a	a3c7e4330118c803ab1383c1070d78	succeeded	0	\N	2027-01-06 06:12:01.326632+00	2027-01-06 06:12:01.42+00
 \.
 COPY public.request_moves (request_id, status, serial, actor, actor_id, created_at) FROM stdin;
-64de4f68-98c4-4c5c-af8b-be3c70c8b7e5	paid	1	system	\N	2027-01-06 06:05:24.664+00
-64de4f68-98c4-4c5c-af8b-be3c70c8b7e5	received	2	provider	eaf5753e-4b4a-4ce5-80c7-c469bd7f4034	2027-01-06 06:05:24.73+00
-64de4f68-98c4-4c5c-af8b-be3c70c8b7e5	accepted	3	provider	eaf5753e-4b4a-4ce5-80c7-c469bd7f4034	2027-01-06 06:05:24.738+00
-64de4f68-98c4-4c5c-af8b-be3c70c8b7e5	arrived	4	customer	2643e5ca-c587-428f-b0f6-db19c2ef7444	2027-01-06 06:05:24.748+00
-64de4f68-98c4-4c5c-af8b-be3c70c8b7e5	completed	5	provider	eaf5753e-4b4a-4ce5-80c7-c469bd7f4034	2027-01-06 06:05:24.755+00
-0609f200-bdb1-492c-b1f2-15fa171c25c3	paid	6	system	\N	2027-01-06 06:05:24.807+00
-0609f200-bdb1-492c-b1f2-15fa171c25c3	received	7	provider	eaf5753e-4b4a-4ce5-80c7-c469bd7f4034	2027-01-06 06:05:24.868+00
-0609f200-bdb1-492c-b1f2-15fa171c25c3	refused	8	provider	eaf5753e-4b4a-4ce5-80c7-c469bd7f4034	2027-01-06 06:05:24.875+00
-0609f200-bdb1-492c-b1f2-15fa171c25c3	refunded	9	system	\N	2027-01-06 06:05:24.889+00
-340e3447-ae5c-44f6-962a-378ca66a4619	paid	10	system	\N	2027-01-06 06:05:24.947+00
-340e3447-ae5c-44f6-962a-378ca66a4619	received	11	provider	eaf5753e-4b4a-4ce5-80c7-c469bd7f4034	2027-01-06 06:05:25.012+00
-340e3447-ae5c-44f6-962a-378ca66a4619	accepted	12	provider	eaf5753e-4b4a-4ce5-80c7-c469bd7f4034	2027-01-06 06:05:25.02+00
+159b51c6-cae5-4712-a477-0097657455d6	paid	1	system	\N	2027-01-06 06:12:00.644+00
+159b51c6-cae5-4712-a477-0097657455d6	received	2	provider	557bb159-df69-4844-9358-86c5ec414246	2027-01-06 06:12:00.782+00
+159b51c6-cae5-4712-a477-0097657455d6	accepted	3	provider	557bb159-df69-4844-9358-86c5ec414246	2027-01-06 06:12:00.824+00
+159b51c6-cae5-4712-a477-0097657455d6	arrived	4	customer	b2b7dfe6-c39f-4240-ae54-9166567947fe	2027-01-06 06:12:00.87+00
+159b51c6-cae5-4712-a477-0097657455d6	completed	5	provider	557bb159-df69-4844-9358-86c5ec414246	2027-01-06 06:12:00.897+00
+9ed935e4-8faa-4577-99f1-b3cfa021d41a	paid	6	system	\N	2027-01-06 06:12:01.167+00
+9ed935e4-8faa-4577-99f1-b3cfa021d41a	received	7	provider	557bb159-df69-4844-9358-86c5ec414246	2027-01-06 06:12:01.283+00
+9ed935e4-8faa-4577-99f1-b3cfa021d41a	refused	8	provider	557bb159-df69-4844-9358-86c5ec414246	2027-01-06 06:12:01.33+00
+9ed935e4-8faa-4577-99f1-b3cfa021d41a	refunded	9	system	\N	2027-01-06 06:12:01.42+00
+99476605-9d0d-41d5-9407-f713d63c9fe4	paid	10	system	\N	2027-01-06 06:12:01.781+00
+99476605-9d0d-41d5-9407-f713d63c9fe4	received	11	provider	557bb159-df69-4844-9358-86c5ec414246	2027-01-06 06:12:01.842+00
+99476605-9d0d-41d5-9407-f713d63c9fe4	accepted	12	provider	557bb159-df69-4844-9358-86c5ec414246	2027-01-06 06:12:01.88+00
 \.
 COPY public.service_requests (id, serial, incident_id, customer_id, provider_id, price, commission, provider_net, currency, vehicle, status, payment_ref, refusal_reason, cancel_reason, answer_by, created_at, paid_at, received_at, accepted_at, refused_at, expired_at, arrived_at, completed_at, cancelled_at, refunded_at) FROM stdin;
-64de4f68-98c4-4c5c-af8b-be3c70c8b7e5	1	160c1a24-df0d-471a-8eb9-daee4bcda5c7	2643e5ca-c587-428f-b0f6-db19c2ef7444	eaf5753e-4b4a-4ce5-80c7-c469bd7f4034	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	completed	54498a070ae281ea8519c27629812a	\N	\N	2027-01-06 06:10:24.664+00	2027-01-06 06:05:24.601971+00	2027-01-06 06:05:24.664+00	2027-01-06 06:05:24.73+00	2027-01-06 06:05:24.738+00	\N	\N	2027-01-06 06:05:24.748+00	2027-01-06 06:05:24.755+00	\N	\N
-0609f200-bdb1-492c-b1f2-15fa171c25c3	2	093c50a3-ae1c-4c59-a718-58ed278d7b41	2643e5ca-c587-428f-b0f6-db19c2ef7444	eaf5753e-4b4a-4ce5-80c7-c469bd7f4034	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	refunded	623c2f99734618830726a991bf1ad1	too_far	\N	2027-01-06 06:10:24.807+00	2027-01-06 06:05:24.779656+00	2027-01-06 06:05:24.807+00	2027-01-06 06:05:24.868+00	\N	2027-01-06 06:05:24.875+00	\N	\N	\N	\N	2027-01-06 06:05:24.889+00
-340e3447-ae5c-44f6-962a-378ca66a4619	3	f18266e0-cad6-4322-833c-0addaa61b221	2643e5ca-c587-428f-b0f6-db19c2ef7444	eaf5753e-4b4a-4ce5-80c7-c469bd7f4034	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	accepted	4db68ea6d7f106b2d5fc76ef57d9cf	\N	\N	2027-01-06 06:10:24.947+00	2027-01-06 06:05:24.913591+00	2027-01-06 06:05:24.947+00	2027-01-06 06:05:25.012+00	2027-01-06 06:05:25.02+00	\N	\N	\N	\N	\N	\N
+159b51c6-cae5-4712-a477-0097657455d6	1	552fe4bb-c4ac-40ce-ae52-43a11cb0029a	b2b7dfe6-c39f-4240-ae54-9166567947fe	557bb159-df69-4844-9358-86c5ec414246	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	completed	e9e53892756c7349eedcffd695f9c8	\N	\N	2027-01-06 06:17:00.644+00	2027-01-06 06:12:00.286812+00	2027-01-06 06:12:00.644+00	2027-01-06 06:12:00.782+00	2027-01-06 06:12:00.824+00	\N	\N	2027-01-06 06:12:00.87+00	2027-01-06 06:12:00.897+00	\N	\N
+9ed935e4-8faa-4577-99f1-b3cfa021d41a	2	b90c23f6-5b18-462f-bbe3-8f9b61d0993d	b2b7dfe6-c39f-4240-ae54-9166567947fe	557bb159-df69-4844-9358-86c5ec414246	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	refunded	067e3f7ad3e9d929a162c6a57a7105	too_far	\N	2027-01-06 06:17:01.167+00	2027-01-06 06:12:01.000835+00	2027-01-06 06:12:01.167+00	2027-01-06 06:12:01.283+00	\N	2027-01-06 06:12:01.33+00	\N	\N	\N	\N	2027-01-06 06:12:01.42+00
+99476605-9d0d-41d5-9407-f713d63c9fe4	3	04bb7d11-3104-4e91-a676-1a2edaa10971	b2b7dfe6-c39f-4240-ae54-9166567947fe	557bb159-df69-4844-9358-86c5ec414246	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	accepted	a51c7e3106f8ed1fe53fe0471f1416	\N	\N	2027-01-06 06:17:01.781+00	2027-01-06 06:12:01.584033+00	2027-01-06 06:12:01.781+00	2027-01-06 06:12:01.842+00	2027-01-06 06:12:01.88+00	\N	\N	\N	\N	\N	\N
 \.
 COPY public.sessions (id, user_id, push_endpoint, expires_at) FROM stdin;
-a4e99b74-c1a2-45fe-9cde-5ff360ffa31e	2643e5ca-c587-428f-b0f6-db19c2ef7444	\N	2029-01-05 06:05:24.345091+00
-e62b9387-6c0a-4a5d-9350-32cea8f16c5c	eaf5753e-4b4a-4ce5-80c7-c469bd7f4034	\N	2029-01-05 06:05:24.44977+00
-e0aa0bfc-c17f-4627-9c1e-3a1f74afe489	51646f5e-e43f-463d-bc18-34141288e568	\N	2027-01-07 06:05:24.543774+00
+52c61e9d-1ebb-43ff-ae51-5eada2b72e3a	b2b7dfe6-c39f-4240-ae54-9166567947fe	\N	2029-01-05 06:11:58.918623+00
+9815fa33-0d2d-4bf9-80c1-3061a53b3836	557bb159-df69-4844-9358-86c5ec414246	\N	2029-01-05 06:11:59.602027+00
+1815d7bc-4cba-472c-82b3-770ec6085d23	8423fd32-c176-4442-866e-eb15a2851f78	\N	2027-01-07 06:12:00.035497+00
 \.
 COPY public.socket_io_attachments (id, created_at, payload) FROM stdin;
 \.
 COPY public.users (id, auth_id, role, full_name, phone, password_hash, push_endpoint, card_ref, card_last4, created_at) FROM stdin;
-51646f5e-e43f-463d-bc18-34141288e568	8132d653-3b82-4fdf-9f67-296f1010fd23	operator	Test Operator	+12025550103	$2b$10$xggk53iX8dZeWcjzP2JzAOPmYRzWeV6bs3zRnyNwaRp5kkRw.ANqS	\N	\N	\N	2027-01-06 06:05:24.19056+00
-2643e5ca-c587-428f-b0f6-db19c2ef7444	f40babb0-eaa9-497e-a39f-f8ad39292182	customer	Test customer	+12025550101	$2b$10$n8MjVdXlOBS/zkaQbgrHxukz0xEzELtlS33NSMA3TpNxQwB1h5VnK	\N	\N	\N	2027-01-06 06:05:24.345091+00
-eaf5753e-4b4a-4ce5-80c7-c469bd7f4034	e18fc1e0-3420-4be9-9a36-56ddffa5328c	provider	Test provider	+12025550102	$2b$10$XZGO0tBUbXiKyuWcd52kQuq38gPHG99WpNk21t04R9ZK5AdHbgpDS	\N	\N	\N	2027-01-06 06:05:24.44977+00
+8423fd32-c176-4442-866e-eb15a2851f78	14cc6cdd-7c05-4642-806a-645577e0ba48	operator	Test Operator	+12025550103	$2b$10$BvFmaa7iNYgjdJqVbueRfubWYx1LNbrNjNsSbh/u541ggkbVOFmkS	\N	\N	\N	2027-01-06 06:11:58.206918+00
+b2b7dfe6-c39f-4240-ae54-9166567947fe	3c3a23cb-5c7f-4420-ba6a-a4675bea2350	customer	Test customer	+12025550101	$2b$10$4t5rqlQTyoiYBTHo6rkdeu2Z.MkmMXGXiyGg6KwUygpH93M9Du/b2	\N	\N	\N	2027-01-06 06:11:58.918623+00
+557bb159-df69-4844-9358-86c5ec414246	ae6e0744-0221-466c-9030-0a7eaf83f0d4	provider	Test provider	+12025550102	$2b$10$KWSEf.3qtHyV3jAK/5wIveJWkuzXJ2Q6diS2fBAd6ubeYB3VqGVg6	\N	\N	\N	2027-01-06 06:11:59.602027+00
 \.
 COPY public.vehicles (id, owner_id, type, make, model, plate, colour, year, created_at, deleted_at) FROM stdin;
-2c2431eb-374f-4d7c-9139-d7dcf4e9331a	2643e5ca-c587-428f-b0f6-db19c2ef7444	car	Skoda	Octavia	AB-123	Green	\N	2027-01-06 06:05:24.367612+00	\N
+86f1d390-85a4-491a-aaaa-71537d2dab34	b2b7dfe6-c39f-4240-ae54-9166567947fe	car	Skoda	Octavia	AB-123	Green	\N	2027-01-06 06:11:59.113889+00	\N
 \.
 COPY public.wallet_entries (id, provider_id, request_id, kind, amount, created_at) FROM stdin;
-1	eaf5753e-4b4a-4ce5-80c7-c469bd7f4034	64de4f68-98c4-4c5c-af8b-be3c70c8b7e5	earning	9000	2027-01-06 06:05:24.755455+00
+1	557bb159-df69-4844-9358-86c5ec414246	159b51c6-cae5-4712-a477-0097657455d6	earning	9000	2027-01-06 06:12:00.896994+00
 \.
 SELECT pg_catalog.setval('public.cases_id_seq', 1, true);
 SELECT pg_catalog.setval('public.notifications_id_seq', 12, true);
@@ -816,6 +827,7 @@ ALTER INDEX pgboss.job_pkey ATTACH PARTITION pgboss.j9695922c463da23177b239374ec
 ALTER INDEX pgboss.job_pkey ATTACH PARTITION pgboss.jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784_pkey;
 ALTER INDEX pgboss.job_pkey ATTACH PARTITION pgboss.jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c_pkey;
 CREATE TRIGGER mark_provider_busy AFTER UPDATE OF status ON public.service_requests FOR EACH ROW WHEN (((old.status = ANY (ARRAY['accepted'::text, 'arrived'::text])) <> (new.status = ANY (ARRAY['accepted'::text, 'arrived'::text])))) EXECUTE FUNCTION public.mark_provider_busy();
+CREATE TRIGGER refuse_wallet_edit BEFORE DELETE OR UPDATE ON public.wallet_entries FOR EACH ROW EXECUTE FUNCTION public.refuse_wallet_edit();
 ALTER TABLE ONLY pgboss.j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca
     ADD CONSTRAINT dlq_fkey FOREIGN KEY (dead_letter) REFERENCES pgboss.queue(name) ON DELETE RESTRICT DEFERRABLE INITIALLY DEFERRED;
 ALTER TABLE ONLY pgboss.j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c
@@ -886,3 +898,5 @@ ALTER TABLE ONLY public.wallet_entries
     ADD CONSTRAINT wallet_entries_provider_id_fkey FOREIGN KEY (provider_id) REFERENCES public.provider_profiles(user_id);
 ALTER TABLE ONLY public.wallet_entries
     ADD CONSTRAINT wallet_entries_request_id_fkey FOREIGN KEY (request_id) REFERENCES public.service_requests(id);
+ALTER TABLE ONLY public.wallet_entries
+    ADD CONSTRAINT wallet_entries_request_id_reverses_fkey FOREIGN KEY (request_id, reverses) REFERENCES public.wallet_entries(request_id, kind);
