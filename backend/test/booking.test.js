@@ -1,0 +1,225 @@
+import assert from "node:assert/strict";
+import { describe, test } from "node:test";
+import { travelFrom } from "#rules";
+import {
+	act,
+	ageRequest,
+	backdate,
+	reread,
+	startMoneyServer,
+	toldOf,
+} from "./support/money.js";
+import { assertRefused } from "./support/server.js";
+
+const app = await startMoneyServer();
+
+const rebook = (customer, { incidentId }, provider, quotedPrice = provider.price) =>
+	customer.post("/requests", { incidentId, providerId: provider.id, quotedPrice });
+
+const editProfile = async (provider, changes) =>
+	provider.put("/provider/profile", {
+		...(await provider.get("/provider/profile")),
+		...changes,
+	});
+
+const setPrice = (provider, amount, problemType = "flat_tyre") =>
+	editProfile(provider, { prices: [{ problemType, amount }] });
+
+describe("booking", () => {
+	test("a repeat gives the same request, before and after payment", async () => {
+		const { customer, provider } = await app.pair();
+		const request = await app.book(customer, provider);
+		assert.equal((await rebook(customer, request, provider)).id, request.id);
+		await app.pay(customer, request);
+		assert.equal((await rebook(customer, request, provider)).id, request.id);
+		assert.equal((await customer.get("/requests")).items.length, 1);
+	});
+
+	test("another provider replaces an unpaid request, but not a paid one", async () => {
+		const { customer, provider, request, attempt } = await app.atCheckout();
+		const other = await app.provider(provider.spot);
+		app.payments.checkOut(attempt.id, "process");
+		await app.pay(customer, await rebook(customer, request, other));
+		await assertRefused(rebook(customer, request, provider), 409, "request_in_progress");
+
+		app.payments.checkOut(attempt.id);
+		assert.equal(
+			(await app.until(customer, request, "refunded")).cancelReason,
+			"replaced",
+		);
+		assert.deepEqual(await toldOf(provider, request), []);
+	});
+
+	test("a refused replacement leaves the first request standing", async () => {
+		const { customer, provider, request } = await app.atCheckout();
+		const other = await app.provider(provider.spot);
+		await assertRefused(rebook(customer, request, other, 1), 409, "price_changed");
+		assert.equal((await reread(customer, request)).status, "awaiting_payment");
+	});
+
+	test("a request whose time is up does not stand in the way of a new one", async () => {
+		const { customer, provider, request } = await app.atCheckout();
+		await ageRequest(request, 900);
+		const second = await rebook(customer, request, provider);
+		assert.notEqual(second.id, request.id);
+
+		await app.pay(customer, second);
+		await ageRequest(second, 300);
+		const third = await rebook(customer, request, provider);
+		assert.equal(third.status, "awaiting_payment");
+		assert.ok((await app.until(customer, second, "refunded")).expiredAt);
+	});
+
+	test("a changed price is refused with the new one, whether up or down", async () => {
+		const { customer, provider } = await app.pair();
+		for (const [price, shown] of [
+			[12_000, /\$120\.00/],
+			[8000, /\$80\.00/],
+		]) {
+			await setPrice(provider, price);
+			await assert.rejects(app.book(customer, provider), {
+				status: 409,
+				code: "price_changed",
+				message: shown,
+			});
+			assert.equal((await app.book(customer, { ...provider, price })).price, price);
+		}
+	});
+
+	test("price, commission and vehicle are frozen on the request", async () => {
+		const { customer, provider } = await app.pair({ price: 10_005 });
+		const request = await app.book(customer, provider);
+		await setPrice(provider, 20_000);
+		await customer.patch(`/vehicles/${customer.vehicle.id}`, { plate: "NEW-1" });
+		await app.pay(customer, request);
+
+		const { price, commission, providerNet, vehicle } = await reread(provider, request);
+		assert.deepEqual(
+			[price, commission, providerNet, vehicle.plate],
+			[10_005, 1001, 9004, "AB-123"],
+		);
+		assert.deepEqual(app.moneyOf(request), [10_005, 0]);
+	});
+
+	test("another customer's incident or vehicle is not found", async () => {
+		const { customer, provider, request } = await app.atCheckout();
+		const stranger = await app.customer();
+		await assertRefused(rebook(stranger, request, provider), 404);
+		await assertRefused(stranger.patch(`/incidents/${request.incidentId}`, {}), 404);
+		await assertRefused(
+			app.book({ ...stranger, vehicle: customer.vehicle }, provider),
+			404,
+		);
+	});
+
+	test("the note can change only while no paid request is open", async () => {
+		const { customer, provider, request } = await app.atCheckout();
+		const writeNote = note =>
+			customer.patch(`/incidents/${request.incidentId}`, { note });
+		await writeNote("Northbound, past exit 12");
+		await app.pay(customer, request);
+		await assertRefused(writeNote("Southbound"), 409, "request_in_progress");
+		const { incident } = await act(provider, request, "refuse");
+		assert.equal(incident.note, "Northbound, past exit 12");
+		assert.equal((await writeNote("")).note, null);
+	});
+});
+
+describe("a provider who stops being eligible", () => {
+	const CAUSES = {
+		unavailable: provider => provider.put("/provider/availability", { available: false }),
+		suspended: async ({ id }) =>
+			(await app.operator()).post(`/operator/providers/${id}/suspend`, {
+				reason: "Test",
+			}),
+		busy: async provider => app.requestAt("accepted", await app.customer(), provider),
+		"out of range": provider =>
+			provider.post("/provider/position", travelFrom(provider.spot, 0, 50_100)),
+		"not heard from": ({ id }) =>
+			backdate("provider_positions", { provider_id: id }, ["seen_at"], 601),
+		"no longer serving cars": provider =>
+			editProfile(provider, { vehicleTypes: ["motorcycle"] }),
+		"no longer serving the problem": provider => setPrice(provider, 10_000, "fuel"),
+	};
+	for (const [cause, bringAbout] of Object.entries(CAUSES)) {
+		test(`${cause}: no booking, no paying, and money that lands goes back`, async () => {
+			const { customer, provider, request, attempt } = await app.atCheckout();
+			const unpaid = await app.book(customer, provider);
+			await bringAbout(provider);
+			await assertRefused(app.book(customer, provider), 409, "provider_unavailable");
+			await assertRefused(act(customer, unpaid, "pay"), 409, "provider_unavailable");
+
+			app.payments.checkOut(attempt.id);
+			const { cancelReason } = await app.until(customer, request, "refunded");
+			assert.equal(cancelReason, "provider_unavailable");
+			assert.deepEqual(app.moneyOf(request), [10_000, 10_000]);
+			assert.deepEqual(await toldOf(customer, request), ["cancelled", "refunded"]);
+			assert.deepEqual(await toldOf(provider, request), []);
+			await assertRefused(reread(provider, request), 404);
+		});
+	}
+
+	test("a refused pay closes the page that was open", async () => {
+		const { customer, provider, request, attempt } = await app.atCheckout();
+		await CAUSES.unavailable(provider);
+		await assertRefused(act(customer, request, "pay"), 409, "provider_unavailable");
+		assert.equal(app.payments.checkOut(attempt.id).status, "cancelled");
+	});
+});
+
+describe("who sees what", () => {
+	test("a provider sees a request once it is paid, with the first name only", async () => {
+		const { customer, provider } = await app.pair({}, { fullName: "Trial Secondname" });
+		const request = await app.book(customer, provider);
+		assert.deepEqual((await provider.get("/requests")).items, []);
+
+		await app.pay(customer, request);
+		const { items } = await provider.get("/requests");
+		assert.deepEqual(items[0].customer, { firstName: "Trial", phone: null });
+		const secrets = ["Secondname", customer.phone, app.attemptsOf(request)[0].id];
+		for (const secret of secrets)
+			assert.ok(!JSON.stringify(items).includes(secret), secret);
+	});
+
+	test("phones show while the job is in hand, the truck while it is on its way", async () => {
+		const { customer, provider, request } = await app.at("received");
+		const shown = async () => {
+			const [theirs, ours] = [
+				await reread(provider, request),
+				await reread(customer, request),
+			];
+			return [theirs.customer.phone, ours.provider.phone, ours.provider.lat];
+		};
+		assert.deepEqual(await shown(), [null, null, null]);
+		await act(provider, request, "accept");
+		assert.deepEqual(await shown(), [customer.phone, provider.phone, provider.spot.lat]);
+		await act(customer, request, "arrived");
+		assert.deepEqual(await shown(), [customer.phone, provider.phone, null]);
+		await act(provider, request, "complete");
+		assert.deepEqual(await shown(), [null, null, null]);
+	});
+
+	test("lists hold only one's own requests, whatever the filter", async () => {
+		const { customer, provider, request } = await app.at("paid");
+		const other = await app.provider(provider.spot);
+		await act(provider, request, "refuse");
+		const second = await app.pay(customer, await rebook(customer, request, other));
+
+		const listed = async (person, filter = "") => {
+			const { items } = await person.get(
+				`/requests?incidentId=${request.incidentId}${filter}`,
+			);
+			return items.map(({ id }) => id);
+		};
+		assert.deepEqual(await listed(customer), [second.id, request.id]);
+		assert.deepEqual(await listed(customer, "&open=true"), [second.id]);
+		assert.deepEqual(await listed(provider), [request.id]);
+		assert.deepEqual(await listed(await app.customer()), []);
+	});
+
+	test("the words of a complaint do not reach the other party", async () => {
+		const { customer, provider, request } = await app.at("accepted");
+		await act(customer, request, "report", { reason: "Rude on the phone" });
+		assert.doesNotMatch(JSON.stringify(await reread(provider, request)), /Rude/);
+	});
+});
