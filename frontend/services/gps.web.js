@@ -1,19 +1,22 @@
 // expo-location's web watch takes the browser's watch id for its own and drops the fixes
 // once the two differ, so the browser is asked directly.
+import { toFix } from "./toFix";
 
 /** A page cannot open the browser's settings. */
 export const CAN_OPEN_SETTINGS = false;
 
+const HOUR_MS = 3_600_000;
 const ACCESS = { granted: "granted", prompt: "askable", denied: "denied" };
 
 // Safari goes on answering "prompt" after the user has chosen.
 let answer;
 
-const toFix = ({ coords, timestamp }) => ({
-	lat: coords.latitude,
-	lng: coords.longitude,
-	accuracyM: coords.accuracy,
-	takenAt: timestamp,
+// A parked browser repeats the time of its last move, so `maximumAge` is taken as its word that
+// the fix holds now. One from hours ago is `dated`: not to be paid on unconfirmed.
+const toLiveFix = location => ({
+	...toFix(location),
+	takenAt: Date.now(),
+	dated: Date.now() - location.timestamp > HOUR_MS,
 });
 
 const position = options =>
@@ -43,7 +46,7 @@ export const readLastFix = () => position(HELD).then(toFix, () => null);
 
 export const watchFixes = (onFix, onFail) => {
 	const id = navigator.geolocation.watchPosition(
-		location => onFix(toFix(location)),
+		location => onFix(toLiveFix(location)),
 		() => onFail?.(),
 		{ enableHighAccuracy: true, maximumAge: 10_000 },
 	);

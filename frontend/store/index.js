@@ -8,11 +8,13 @@ import { pushSlice } from "./push";
 import { serverClockSlice } from "./serverClock";
 import { endSession, restoreSession, sessionEnded, sessionSlice } from "./session";
 import { vehiclesApi } from "./vehicles";
+import { whereaboutsSlice } from "./whereabouts";
 
 const slices = combineSlices(
 	api,
 	connectionSlice,
 	pushSlice,
+	whereaboutsSlice,
 	serverClockSlice,
 	sessionSlice,
 );
@@ -35,7 +37,9 @@ const keepOfflineCopy = store => next => action => {
 	const before = selectOfflineCopy(store.getState());
 	const result = next(action);
 	const copy = selectOfflineCopy(store.getState());
-	if (copy.user && copy !== before) saveOfflineCopy(copy);
+	// A reset empties the cache as the app closes, and the copy must outlive that.
+	const changed = copy !== before && !api.util.resetApiState.match(action);
+	if (copy.user && changed) saveOfflineCopy(copy);
 	return result;
 };
 

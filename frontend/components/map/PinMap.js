@@ -11,6 +11,7 @@ const NONE = [];
 const LEAST_SPAN_M = 800;
 // Room for the marks at the edge of the frame.
 const MARGIN = 1.5;
+const ECHO_MS = 700;
 const CENTRED = { x: 0.5, y: 0.5 };
 
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: unwrap(lng, 0) });
@@ -20,6 +21,17 @@ const toRegion = box => ({
 	latitudeDelta: Math.min(box.latSpan * MARGIN, 2 * (89 - Math.abs(box.lat))),
 	longitudeDelta: Math.min(box.lngSpan * MARGIN, 359),
 });
+
+// On iOS a tap on a marker also reaches the map, unmarked, once it cannot be a double tap.
+const useEcho = () => {
+	const dueUntil = useRef(0);
+	return {
+		expect: () => {
+			dueUntil.current = Date.now() + ECHO_MS;
+		},
+		isDue: () => Date.now() < dueUntil.current,
+	};
+};
 
 /**
  * A map with a `pin`, which `onMovePin` makes movable by drag and tap, and `markers`:
@@ -34,6 +46,7 @@ export const PinMap = ({
 	ringM,
 	accuracyM,
 	frame,
+	frameKey,
 	inset,
 	still,
 	label,
@@ -48,7 +61,7 @@ export const PinMap = ({
 	const [lngSpan, setLngSpan] = useState(null);
 	const ready = loaded && width > 0;
 	const { box, place } = useCamera({
-		...{ pin, markers, frame, onMovePin, ready },
+		...{ pin, markers, frame, frameKey, onMovePin, ready },
 		leastSpanM: LEAST_SPAN_M,
 		show: next => map.current.animateToRegion(toRegion(next), 350),
 	});
@@ -60,9 +73,11 @@ export const PinMap = ({
 		[pin, markers, pixelsPerDegree],
 	);
 
-	// A tap on a marker reaches the map as well.
-	const placeAt = ({ nativeEvent: { action, coordinate } }) => {
-		if (action !== "marker-press") place(coordinate.latitude, coordinate.longitude);
+	const echo = useEcho();
+	const placeAt = ({ nativeEvent: { coordinate } }) =>
+		place(coordinate.latitude, coordinate.longitude);
+	const pressMap = event => {
+		if (!echo.isDue()) placeAt(event);
 	};
 	const centre = toCoordinate(pin);
 
@@ -82,14 +97,13 @@ export const PinMap = ({
 				mapPadding={
 					ready ? { top: 0, right: 0, bottom: 0, left: 0, ...inset } : undefined
 				}
-				userInterfaceStyle={dark ? "dark" : "light"}
 				rotateEnabled={false}
 				pitchEnabled={false}
 				toolbarEnabled={false}
 				moveOnMarkerPress={false}
 				onMapReady={() => setLoaded(true)}
 				onRegionChangeComplete={region => setLngSpan(Math.abs(region.longitudeDelta))}
-				onPress={onMovePin && placeAt}
+				onPress={onMovePin && pressMap}
 			>
 				{Boolean(ringM) && (
 					<Circle
@@ -115,7 +129,10 @@ export const PinMap = ({
 						anchor={CENTRED}
 						zIndex={layerOf(marker)}
 						stopPropagation
-						onPress={() => onPressMarker?.(marker.id)}
+						onPress={() => {
+							echo.expect();
+							onPressMarker?.(marker.id);
+						}}
 					>
 						<MarkerMark {...marker} />
 					</Marker>
@@ -129,6 +146,7 @@ export const PinMap = ({
 					stopPropagation
 					draggable={Boolean(onMovePin)}
 					onDragEnd={placeAt}
+					onPress={echo.expect}
 				>
 					<PinMark rough={rough} />
 				</Marker>

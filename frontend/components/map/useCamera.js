@@ -2,14 +2,15 @@ import { useEffect, useEffectEvent, useRef } from "react";
 import { boxAround, toPoint } from "./geometry";
 
 /**
- * Calls `show(box)` when the camera should move: whenever `frame` is a new array, or, with no
- * `frame`, when the pin or a marker moves by any means but the user's finger on this map.
- * Returns the handler for that finger, `place(lat, lng)`.
+ * Calls `show(box)` when the camera should move. It shows the points in `frame` each time
+ * `frameKey` changes. With neither it follows the pin and the markers, but stays put for a pin
+ * placed on this map. Returns the handler for such a placing, `place(lat, lng)`.
  */
 export const useCamera = ({
 	pin,
 	markers,
 	frame,
+	frameKey,
 	onMovePin,
 	leastSpanM,
 	ready,
@@ -23,7 +24,7 @@ export const useCamera = ({
 			pin.lat === placed.current?.lat && pin.lng === placed.current?.lng;
 		if (frame || !underFinger) show(box);
 	});
-	const cue = frame ?? JSON.stringify(box);
+	const cue = frameKey ?? JSON.stringify(box);
 	useEffect(() => {
 		if (ready) move();
 	}, [cue, ready]);

@@ -17,6 +17,7 @@ import { EmergencyBanner } from "./home/EmergencyBanner";
 import { OpenRequestCard } from "./home/OpenRequestCard";
 import { ProblemGrid } from "./home/ProblemGrid";
 import { useOpenRequests } from "./home/useOpenRequests";
+import { LocationPrimer } from "./incidentLocation/LocationPrimer";
 
 const PLACES = [
 	{ route: "MyRequests", icon: "history", label: "history.title" },
@@ -96,6 +97,7 @@ export const HomeScreen = ({ navigation }) => {
 					onPress={() => navigation.navigate("RequestStatus", { requestId: request.id })}
 				/>
 			))}
+			<LocationPrimer problemType={problemType} />
 			<Text role="heading" aria-level={2} variant="title">
 				{t("home.question")}
 			</Text>

@@ -1,1 +1,17 @@
-module.exports = { __esModule: true, ...require("@gorhom/bottom-sheet/mock") };
+import { useImperativeHandle } from "react";
+
+export * from "@gorhom/bottom-sheet/mock";
+
+/** The calls that move the sheet. */
+export const sheet = { collapse: jest.fn() };
+
+// The library's own mock leaves out the handle, which holds the sheet's heading.
+export default function BottomSheet({ ref, handleComponent: Handle, children }) {
+	useImperativeHandle(ref, () => sheet);
+	return (
+		<>
+			<Handle />
+			{children}
+		</>
+	);
+}

@@ -22,6 +22,7 @@ export const LeafletMap = ({
 	ringM,
 	accuracyM,
 	frame,
+	frameKey,
 	inset,
 	still,
 	label,
@@ -39,7 +40,7 @@ export const LeafletMap = ({
 	const { top = 0, bottom = 0 } = inset ?? {};
 
 	const { place } = useCamera({
-		...{ pin, markers, frame, onMovePin },
+		...{ pin, markers, frame, frameKey, onMovePin },
 		leastSpanM: LEAST_SPAN_M[tiles ? "tiles" : "drawn"],
 		ready: sized,
 		show: ({ lat, lng, latSpan, lngSpan }) =>

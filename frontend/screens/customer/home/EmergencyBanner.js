@@ -3,7 +3,7 @@ import { Linking } from "react-native";
 import { Banner } from "../../../components";
 import { useConfig } from "../../../hooks/useConfig";
 
-export const EmergencyBanner = () => {
+export const EmergencyBanner = ({ message }) => {
 	const { t } = useTranslation();
 	const { emergencyNumber: number } = useConfig();
 	// A tablet cannot dial; the number is on the button to be dialled from another phone.
@@ -12,7 +12,7 @@ export const EmergencyBanner = () => {
 		<Banner
 			icon="warning"
 			tone="red"
-			message={t("home.danger")}
+			message={message ?? t("home.danger")}
 			action={number && { title: t("home.call", { number }), onPress: call }}
 		/>
 	);

@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import { Card, ConfirmDialog, Summary } from "../../../components";
+import { formatCoordinates } from "@roadside/rules";
+
+/** Stands between a rough pin and Payment. `choice` is `{ provider, point, address }`. */
+export const ConfirmPinDialog = ({
+	choice: { provider, point, address },
+	...answers
+}) => {
+	const { t } = useTranslation();
+	const coordinates = formatCoordinates(point);
+	return (
+		<ConfirmDialog
+			visible
+			title={t("search.confirm.title")}
+			message={t("search.confirm.message", { name: provider.businessName })}
+			confirmTitle={t("search.confirm.yes")}
+			cancelTitle={t("search.confirm.no")}
+			{...answers}
+		>
+			<Card tone="amber">
+				<Summary
+					icon="pin"
+					tone="amber"
+					title={address ?? coordinates}
+					subtitle={address && coordinates}
+				/>
+			</Card>
+		</ConfirmDialog>
+	);
+};

@@ -1,0 +1,149 @@
+import { useNavigation } from "@react-navigation/native";
+import { SEARCH_RADIUS_M } from "@roadside/rules";
+import { useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconBox, IconButton, Row } from "../../../components";
+import { formatMoney } from "../../../locales/format";
+import { radius, space, themedStyles } from "../../../theme";
+import { PlaceMap } from "../../shared/PlaceMap";
+import { AddressCard } from "./AddressCard";
+import { frameFor } from "./framing";
+import { ProviderList } from "./ProviderList";
+import { LOWERED, ResultsSheet } from "./ResultsSheet";
+
+const MOST_ON_MAP = 150;
+const ADDRESS_HEIGHT = 76;
+
+const useMarkers = (rows, letdowns, activeId) =>
+	useMemo(
+		() =>
+			rows
+				?.filter((row, index) => index < MOST_ON_MAP || row.id === activeId)
+				.map(({ id, lat, lng, price, currency }) => ({
+					...{ id, lat, lng },
+					label: formatMoney(price, currency),
+					chosen: id === activeId,
+					faded: id in letdowns,
+				})),
+		[rows, letdowns, activeId],
+	);
+
+/** The map filling the screen, with the address over it and the list in a sheet. */
+export const MapLayout = ({ pin, heading, camera, sheetRef, onType, ...listProps }) => {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const navigation = useNavigation();
+	const { top } = useSafeAreaInsets();
+	const [height, setHeight] = useState(useWindowDimensions().height);
+	const rowsRef = useRef(null);
+	const [chosenId, setChosenId] = useState(null);
+	const [topId, setTopId] = useState(null);
+	const { list, letdowns } = listProps;
+	const { point } = pin;
+	const markers = useMarkers(list.rows, letdowns, chosenId ?? topId);
+
+	const choose = id => {
+		setChosenId(id);
+		rowsRef.current.reveal(id);
+	};
+	const movePin = next => {
+		camera.aimAt(null);
+		pin.place(next);
+	};
+	const recentre = () => {
+		camera.aimAt("pin");
+		pin.followDevice();
+	};
+	const sheetHeight = height * LOWERED;
+
+	return (
+		<View
+			style={styles.screen}
+			onLayout={({ nativeEvent: { layout } }) =>
+				layout.height && setHeight(layout.height)
+			}
+		>
+			<Row gap={space.small} style={[styles.bar, { top: top + space.gap }]}>
+				<IconButton
+					icon="back"
+					variant="floating"
+					label={t("common.back")}
+					onPress={navigation.goBack}
+				/>
+				<AddressCard pin={pin} onPress={onType} style={styles.address} />
+			</Row>
+			<View style={[styles.map, { bottom: sheetHeight - radius.sheet }]}>
+				{point ? (
+					<PlaceMap
+						label={t("search.map.label")}
+						pin={point}
+						rough={pin.rough}
+						accuracyM={pin.accuracyM}
+						ringM={SEARCH_RADIUS_M}
+						markers={markers}
+						frame={camera.aim ? frameFor(camera.aim, point, list.rows) : undefined}
+						frameKey={JSON.stringify([camera.turn, list.place, Boolean(list.rows)])}
+						inset={{ top: top + ADDRESS_HEIGHT, bottom: radius.sheet }}
+						onMovePin={movePin}
+						onPressMarker={choose}
+						style={styles.fill}
+					/>
+				) : (
+					<View style={styles.blank}>
+						<IconBox round icon="locate" size={64} />
+					</View>
+				)}
+			</View>
+			<View style={[styles.tools, { bottom: sheetHeight + space.gap }]}>
+				{point && (
+					<IconButton
+						icon="expand"
+						variant="floating"
+						label={t("search.showRing")}
+						onPress={() => camera.aimAt("ring")}
+					/>
+				)}
+				<IconButton
+					icon="locate"
+					variant="floating"
+					tone="blue"
+					label={t("search.recentre")}
+					onPress={recentre}
+				/>
+			</View>
+			<ResultsSheet
+				ref={sheetRef}
+				height={height}
+				{...heading}
+				onRefresh={list.rows?.length ? list.refresh : undefined}
+			>
+				<ProviderList
+					ref={rowsRef}
+					chosenId={chosenId}
+					onTouch={() => setChosenId(null)}
+					onTopRow={setTopId}
+					{...listProps}
+				/>
+			</ResultsSheet>
+		</View>
+	);
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+	screen: { flex: 1, overflow: "hidden", backgroundColor: colors.map.land },
+	bar: {
+		position: "absolute",
+		left: space.gap,
+		right: space.gap,
+		zIndex: 1,
+		alignItems: "flex-start",
+		pointerEvents: "box-none",
+	},
+	address: { flex: 1 },
+	map: { position: "absolute", top: 0, left: 0, right: 0 },
+	fill: { flex: 1 },
+	blank: { flex: 1, alignItems: "center", justifyContent: "center" },
+	tools: { position: "absolute", right: space.gap, gap: space.small },
+}));

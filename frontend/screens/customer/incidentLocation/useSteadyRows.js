@@ -1,0 +1,62 @@
+import { useEffect, useMemo, useRef, useState } from "react";
+
+// Covers the pause between scrolling to a row and tapping it.
+const SETTLE_MS = 1200;
+
+// A provider who drove away between two pages is on both; the later has the newer distance.
+const rowsOf = pages => {
+	const rows = new Map();
+	for (const row of pages.flatMap(page => page.items)) {
+		rows.delete(row.id);
+		rows.set(row.id, row);
+	}
+	return [...rows.values()];
+};
+
+/** The nearest of those with the lowest price, unless all ask the same. */
+const cheapestOf = rows => {
+	const best = rows.reduce((low, row) => (row.price < low.price ? row : low), rows[0]);
+	return rows.some(row => row.price > best.price) ? best.id : null;
+};
+
+/**
+ * The search as it should be shown. From `hold()` until shortly after `release()` its rows,
+ * prices and banners stay as they were, and only further pages are added below them.
+ */
+export const useSteadyRows = search => {
+	const [frozen, setFrozen] = useState(null);
+	const timer = useRef(null);
+	useEffect(() => () => clearTimeout(timer.current), []);
+
+	const held = frozen?.pages && frozen.place === search.place ? frozen : null;
+	const [kept, latest] = [held?.pages, search.pages];
+	const pages = useMemo(
+		() =>
+			kept && kept !== latest ? [...kept, ...(latest ?? []).slice(kept.length)] : latest,
+		[kept, latest],
+	);
+	const rows = useMemo(() => pages && rowsOf(pages), [pages]);
+	const complete = pages?.at(-1).nextCursor === null;
+	const cheapestId = useMemo(
+		() => (complete ? cheapestOf(rows) : null),
+		[complete, rows],
+	);
+
+	const { offline, error } = held ?? search;
+	return {
+		...search,
+		...{ rows, complete, cheapestId, offline, error },
+		hold: () => {
+			clearTimeout(timer.current);
+			setFrozen(held ?? search);
+		},
+		release: () => {
+			clearTimeout(timer.current);
+			timer.current = setTimeout(setFrozen, SETTLE_MS, null);
+		},
+		refresh: () => {
+			setFrozen(null);
+			return search.refresh();
+		},
+	};
+};
