@@ -1,0 +1,18 @@
+import { IoAlertCircleOutline, IoInformationCircleOutline } from "react-icons/io5";
+import styles from "../css/Banner.module.css";
+
+/** A red one is a failure, and is read out at once. */
+export const Banner = ({ tone = "red", action, children }) => {
+	const Icon = tone === "red" ? IoAlertCircleOutline : IoInformationCircleOutline;
+	return (
+		<div
+			className={styles.banner}
+			data-tone={tone}
+			role={tone === "red" ? "alert" : "note"}
+		>
+			<Icon aria-hidden />
+			<p>{children}</p>
+			{action}
+		</div>
+	);
+};

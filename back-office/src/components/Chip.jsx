@@ -1,0 +1,18 @@
+import styles from "../css/Chip.module.css";
+import { t } from "../locales/index.js";
+import { EMBLEMS } from "./emblems.js";
+
+export const Chip = ({ state }) => {
+	const { icon: Icon, tone } = EMBLEMS[state];
+	return (
+		<span className={styles.chip} data-tone={tone}>
+			<Icon aria-hidden />
+			{t(`state.${state}`)}
+		</span>
+	);
+};
+
+/** A turned-down provider is still pending, but waits on themselves and not on an operator. */
+export const ProviderChip = ({ provider: { status, statusReason } }) => (
+	<Chip state={status === "pending" && statusReason ? "turned_down" : status} />
+);

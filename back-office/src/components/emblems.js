@@ -1,0 +1,47 @@
+import {
+	IoAlertCircleOutline,
+	IoArrowUndoOutline,
+	IoBanOutline,
+	IoCardOutline,
+	IoChatbubbleOutline,
+	IoCheckmarkCircleOutline,
+	IoCloseCircleOutline,
+	IoEyeOutline,
+	IoFlagOutline,
+	IoHourglassOutline,
+	IoLocationOutline,
+	IoNavigateOutline,
+	IoTimeOutline,
+} from "react-icons/io5";
+
+const WAITING = { icon: IoHourglassOutline, tone: "amber" };
+const GOOD = { icon: IoCheckmarkCircleOutline, tone: "green" };
+const BAD = { icon: IoCloseCircleOutline, tone: "red" };
+
+/** The icon and tone of each state that a request, provider, case, payment or message has. */
+export const EMBLEMS = {
+	awaiting_payment: { icon: IoCardOutline, tone: "muted" },
+	paid: WAITING,
+	received: { icon: IoEyeOutline, tone: "amber" },
+	accepted: { icon: IoNavigateOutline, tone: "blue" },
+	arrived: { icon: IoLocationOutline, tone: "blue" },
+	completed: GOOD,
+	refused: BAD,
+	expired: { icon: IoTimeOutline, tone: "red" },
+	cancelled: { icon: IoCloseCircleOutline, tone: "muted" },
+	refunded: { icon: IoArrowUndoOutline, tone: "muted" },
+	pending: WAITING,
+	turned_down: { icon: IoCloseCircleOutline, tone: "muted" },
+	approved: GOOD,
+	suspended: { icon: IoBanOutline, tone: "red" },
+	open: WAITING,
+	succeeded: GOOD,
+	failed: BAD,
+	cancellation: { icon: IoCloseCircleOutline, tone: "amber" },
+	dispute: { icon: IoFlagOutline, tone: "red" },
+	refund_failed: { icon: IoAlertCircleOutline, tone: "red" },
+	stuck: { icon: IoTimeOutline, tone: "amber" },
+	delivered: GOOD,
+	texted: { icon: IoChatbubbleOutline, tone: "blue" },
+	undelivered: { icon: IoHourglassOutline, tone: "muted" },
+};

@@ -1,0 +1,63 @@
+.form {
+	display: grid;
+	gap: 16px;
+}
+
+.field {
+	display: grid;
+	gap: 6px;
+}
+
+.control {
+	width: 100%;
+	min-height: var(--touch);
+	padding: 9px 14px;
+	border: 1.5px solid var(--input-border);
+	border-radius: 14px;
+	background: var(--input);
+	color: var(--text);
+	font: inherit;
+	font-size: 1rem;
+	line-height: 1.4;
+	resize: none;
+
+	&[aria-invalid="true"] {
+		border-color: var(--red);
+	}
+
+	&:focus-visible {
+		outline-offset: -1px;
+	}
+}
+
+.help {
+	color: var(--muted);
+	font-size: 0.8125rem;
+
+	&:empty {
+		display: none;
+	}
+
+	[role="alert"] {
+		color: var(--red);
+		font-weight: 600;
+	}
+}
+
+.filters {
+	display: flex;
+	flex-wrap: wrap;
+	gap: 12px;
+
+	> .field {
+		flex: 0 1 13rem;
+	}
+}
+
+.search {
+	display: grid;
+	flex: 0 1 28rem;
+	grid-template-columns: 1fr auto;
+	align-items: end;
+	gap: 8px;
+}

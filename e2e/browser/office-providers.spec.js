@@ -1,0 +1,107 @@
+import { newSpot } from "../support/client.js";
+import {
+	button,
+	expect,
+	expectAccessible,
+	field,
+	heading,
+	test,
+	text,
+} from "./support/fixtures.js";
+import {
+	DESKTOP,
+	card,
+	confirm,
+	newJob,
+	openOffice,
+	rows,
+	search,
+} from "./support/office.js";
+
+test.use(DESKTOP);
+
+test("a provider is turned down, approved, suspended and reinstated", async ({
+	page,
+	scenes,
+}) => {
+	const businessName = "<b>O'Hill</b> 100% {{reason}} $t(app.name) 🚚";
+	const provider = await scenes.provider(newSpot(), { approved: false, businessName });
+	const standing = async () => {
+		const { status, statusReason } = await provider.get("/provider/profile");
+		return [status, statusReason];
+	};
+	await openOffice(page, "providers");
+	await field(page, "Status").selectOption("Pending");
+	await search(page, "Name or phone", "o'hill</b> 100%");
+	await expect(rows(page)).toHaveCount(1);
+	await page.getByRole("link", { name: businessName }).click();
+	await expect(heading(page, businessName)).toBeVisible();
+	await expectAccessible(page, "office-provider-pending");
+
+	await button(page, "Turn down").click();
+	const dialog = page.getByRole("dialog", { name: `Turn down ${businessName}?` });
+	await field(page, "Reason").fill("   ");
+	await button(dialog, "Turn down").click();
+	await expect(dialog.getByRole("alert")).toHaveText("Fill this in.");
+	await expectAccessible(page, "office-dialog");
+	await button(dialog, "Go back").click();
+	expect(await standing()).toEqual(["pending", null]);
+
+	await confirm(page, "Turn down", "Send proof of insurance");
+	await expect(text(page, "not resubmitted yet: Send proof of insurance")).toBeVisible();
+	expect(await standing()).toEqual(["pending", "Send proof of insurance"]);
+	await confirm(page, "Approve", "Insurance seen");
+	expect(await standing()).toEqual(["approved", null]);
+	await confirm(page, "Suspend", "Licence lapsed");
+	expect(await standing()).toEqual(["suspended", "Licence lapsed"]);
+	await confirm(page, "Reinstate", "Licence renewed");
+	await expect(page.getByRole("status")).toHaveText("Reinstated");
+	expect(await standing()).toEqual(["approved", null]);
+
+	await expect(card(page, "History").getByRole("listitem")).toHaveText([
+		/^Applied/,
+		/^Turned down.*Test Operator.*Send proof of insurance$/,
+		/^Approved.*Test Operator.*Insurance seen$/,
+		/^Suspended.*Test Operator.*Licence lapsed$/,
+		/^Reinstated.*Test Operator.*Licence renewed$/,
+	]);
+});
+
+test("a provider's balance, wallet and requests can be followed", async ({
+	page,
+	scenes,
+}) => {
+	const { customer, provider } = await newJob(scenes, "completed");
+	await scenes.requestAt("completed", customer, provider);
+	await openOffice(page, "providers");
+	await rows(page).first().waitFor();
+	await expectAccessible(page, "office-providers");
+
+	await search(page, "Name or phone", provider.phone);
+	await expect(rows(page)).toHaveText([/\$180\.00$/]);
+	await page.getByRole("link", { name: "Ridge Road Towing" }).click();
+	await expect(card(page, "Balance")).toContainText("$180.00");
+	await expect(rows(card(page, "Wallet"))).toHaveText([/\$90\.00$/, /\$90\.00$/]);
+	await expectAccessible(page, "office-provider");
+
+	await page.getByRole("link", { name: "Their requests" }).click();
+	await expect(field(page, "Phone or plate")).toHaveValue(provider.phone);
+	await expect(rows(page)).toHaveCount(2);
+});
+
+test("a decision that another operator has overtaken is refused", async ({
+	page,
+	scenes,
+}) => {
+	const provider = await scenes.provider(newSpot(), { approved: false });
+	await openOffice(page, `providers/${provider.id}`);
+	await button(page, "Turn down").click();
+	await (await scenes.operator()).post(`/operator/providers/${provider.id}/approve`);
+
+	const dialog = page.getByRole("dialog");
+	await field(page, "Reason").fill("No insurance");
+	await button(dialog, "Turn down").click();
+	await expect(dialog.getByRole("alert")).toContainText("the provider is approved");
+	await button(dialog, "Go back").click();
+	await expect(button(page, "Suspend")).toBeVisible();
+});
