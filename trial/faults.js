@@ -20,7 +20,13 @@ export const createFaults = shape => {
 			faults.random = seededRandom(faults.current.seed);
 			return faults.current;
 		},
-		strikes: name => faults.current[name] > 0 && faults.random() < faults.current[name],
+		/** How often each fault has struck since the start, whatever has been set since. */
+		struck: {},
+		strikes: name => {
+			const hit = faults.current[name] > 0 && faults.random() < faults.current[name];
+			if (hit) faults.struck[name] = (faults.struck[name] ?? 0) + 1;
+			return hit;
+		},
 	};
 	faults.set();
 	return faults;

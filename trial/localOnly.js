@@ -1,7 +1,7 @@
 import { isIP } from "node:net";
 
-// A foreign page can point its own name at this machine, but it cannot borrow these.
-const isOurName = (hostname, publicUrl) =>
+/** A foreign page can point its own name at this machine, but it cannot borrow these. */
+export const isOurName = (hostname, publicUrl) =>
 	hostname === "localhost" ||
 	(publicUrl && hostname === new URL(publicUrl).hostname) ||
 	isIP(hostname.replace(/^\[|\]$/g, "")) > 0;

@@ -7,6 +7,7 @@ import { startServer } from "../backend/server.js";
 import { localUrl, LOOPBACK } from "./addresses.js";
 import { copyEmptyDatabase, startDatabase } from "./database.js";
 import { lockDataDir } from "./lock.js";
+import { keepCheckoutOnSameOrigin } from "./sameOrigin.js";
 import { startStandIns } from "./standIns.js";
 import { scheduleUpkeep } from "./upkeep.js";
 
@@ -40,7 +41,11 @@ const assemble = async (given, mount, onStop) => {
 	const address = { HOST, PORT: String(PORT), PUBLIC_URL, DATA_DIR: dataDir };
 	const env = { ...standIns.env, ...given, ...address, ...databaseEnv };
 	const server = await startServer(env, {
-		mount: express.Router().use([standIns.router, mount].filter(Boolean)),
+		mount: express
+			.Router()
+			.use(
+				[keepCheckoutOnSameOrigin(PUBLIC_URL), standIns.router, mount].filter(Boolean),
+			),
 	});
 	onStop(server.stop);
 	if (databaseEnv) onStop(scheduleUpkeep());

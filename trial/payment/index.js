@@ -42,6 +42,7 @@ export const openPaymentStandIn = ({ dataDir, keys, checkoutBase, webhookUrls })
 			/** As the checkout page's buttons do. Takes a payment id or its checkout address. */
 			checkOut: (payment, outcome = "approve") =>
 				bank.checkOut(payment.split("/").at(-1), outcome),
+			faultsStruck: () => ({ ...faults.struck }),
 			webhooksWaiting: webhooks.waiting,
 		},
 		close: () => {

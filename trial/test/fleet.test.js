@@ -2,9 +2,10 @@ import assert from "node:assert/strict";
 import { get } from "node:http";
 import { after, before, test } from "node:test";
 import { distanceBetween } from "#rules";
-import { createScenes } from "../../e2e/support/client.js";
+import { callerAt, createScenes } from "../../e2e/support/client.js";
 import { eventually } from "../../e2e/support/processes.js";
 import { startTrial } from "../index.js";
+import { press } from "./support.js";
 import { bookNamed, dataFolder, search } from "./visitor.js";
 
 let trial;
@@ -85,6 +86,20 @@ test("one refuses, and one never answers", async () => {
 		{ requestId: ignored.id, charged: 5500, refunded: 0 },
 		{ requestId: refused.id, charged: 7000, refunded: 7000 },
 	]);
+});
+
+test("checkout stays on the name by which the visitor came", async () => {
+	const visitor = await scenes.customer();
+	const [offer] = await search(visitor, TURIN);
+	const { id } = await scenes.book(visitor, { ...offer, spot: TURIN });
+	for (const origin of [trial.url, trial.url.replace("127.0.0.1", "localhost")]) {
+		const { checkoutUrl } = await callerAt(origin, visitor.token).post(
+			`/requests/${id}/pay`,
+		);
+		assert.equal(new URL(checkoutUrl).origin, origin);
+		const wayBack = (await press(checkoutUrl, "decline")).headers.get("location");
+		assert.equal(wayBack.split("?")[0], `${origin}/payment-return`);
+	}
 });
 
 const statusOf = (path, headers) =>

@@ -71,6 +71,7 @@ test("webhooks can be dropped, repeated and held", async t => {
 	rig.payments.setFaults({});
 	await drained(rig);
 	assert.deepEqual(heard().slice(3).sort(), held.sort());
+	assert.deepEqual(rig.payments.faultsStruck(), { dropWebhook: 1, repeatWebhook: 1 });
 });
 
 test("a later webhook overtakes a reordered one", async t => {
