@@ -1,3 +1,4 @@
+import { useWindowDimensions } from "react-native";
 import { radius, space, themedStyles, TOUCH } from "../theme";
 import { Field } from "./Field";
 import { Icon } from "./Icon";
@@ -16,6 +17,8 @@ export const ChoiceField = ({
 	multiple,
 }) => {
 	const styles = useStyles();
+	// Options are equally wide, and wrap to rows of their own as text grows.
+	const flexBasis = 112 * useWindowDimensions().fontScale;
 	const isChosen = option => (multiple ? value.includes(option) : value === option);
 	const toggled = option =>
 		isChosen(option) ? value.filter(other => other !== option) : [...value, option];
@@ -37,7 +40,7 @@ export const ChoiceField = ({
 							role={multiple ? "checkbox" : "radio"}
 							aria-checked={chosen}
 							onPress={() => onChange(multiple ? toggled(option) : option)}
-							style={[styles.option, chosen && styles.chosen]}
+							style={[styles.option, { flexBasis }, chosen && styles.chosen]}
 						>
 							{glyph && <Icon name={glyph} tone={chosen ? "blue" : "muted"} />}
 							<Text variant="strong" tone={chosen ? "blue" : "text"} style={styles.title}>
@@ -55,13 +58,12 @@ const useStyles = themedStyles(({ colors, tones }) => ({
 	option: {
 		flexGrow: 1,
 		flexShrink: 1,
-		minWidth: "40%",
 		minHeight: TOUCH + 4,
 		flexDirection: "row",
 		alignItems: "center",
 		justifyContent: "center",
 		gap: 6,
-		padding: space.small,
+		padding: space.tight,
 		borderRadius: radius.input,
 		borderWidth: 1.5,
 		borderColor: colors.inputBorder,

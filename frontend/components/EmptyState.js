@@ -24,14 +24,14 @@ export const EmptyState = ({ icon, tone, title, hint, action, children }) => {
 	);
 };
 
-const useStyles = themedStyles(({ tones }) => ({
+const useStyles = themedStyles(({ colors }) => ({
 	box: {
 		gap: space.gap,
 		padding: space.section,
 		borderRadius: radius.card,
 		borderWidth: 1.5,
 		borderStyle: "dashed",
-		borderColor: tones.muted.edge,
+		borderColor: colors.dashes,
 	},
 	words: { alignItems: "center", gap: space.tight, marginVertical: space.small },
 	title: { marginTop: space.gap },

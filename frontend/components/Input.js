@@ -19,6 +19,7 @@ export const Input = ({
 	onFocus,
 	onBlur,
 	style,
+	textStyle,
 	...rest
 }) => {
 	const styles = useStyles();
@@ -32,7 +33,13 @@ export const Input = ({
 
 	return (
 		<Field {...{ label, hint, error, messageId, style }}>
-			<View style={[styles.box, error && styles.invalid, focused && styles.focused]}>
+			<View
+				style={[
+					styles.box,
+					error && styles.invalid,
+					focused && (error ? styles.focusedInvalid : styles.focused),
+				]}
+			>
 				{icon && (
 					<Icon
 						name={icon}
@@ -53,7 +60,7 @@ export const Input = ({
 					onChangeText={text => onChange(text)}
 					onFocus={noting(true, onFocus)}
 					onBlur={noting(false, onBlur)}
-					style={[styles.control, rest.multiline && styles.multiline]}
+					style={[styles.control, rest.multiline && styles.multiline, textStyle]}
 					{...rest}
 				/>
 				{end}
@@ -73,6 +80,7 @@ const useStyles = themedStyles(({ colors, tones }) => ({
 	},
 	invalid: { borderColor: colors.red },
 	focused: { borderColor: colors.fill, boxShadow: `0px 0px 0px 3px ${tones.blue.edge}` },
+	focusedInvalid: { boxShadow: `0px 0px 0px 3px ${tones.red.edge}` },
 	icon: { alignSelf: "flex-start", marginLeft: 14, marginTop: 16 },
 	control: {
 		...type.input,

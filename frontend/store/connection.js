@@ -1,5 +1,9 @@
 import { createSlice } from "@reduxjs/toolkit";
-import { watchConnection, watchForeground } from "../services/connectivity";
+import {
+	recheckConnection,
+	watchConnection,
+	watchForeground,
+} from "../services/connectivity";
 import { api } from "./api";
 
 const { onOnline, onOffline, onFocus, onFocusLost } = api.internalActions;
@@ -23,7 +27,10 @@ export const followDevice = () => (dispatch, getState) => {
 			if (online === selectOffline(getState()))
 				dispatch(online ? onOnline() : onOffline());
 		}),
-		watchForeground(inFront => dispatch(inFront ? onFocus() : onFocusLost())),
+		watchForeground(inFront => {
+			if (inFront) recheckConnection();
+			dispatch(inFront ? onFocus() : onFocusLost());
+		}),
 	];
 	return () => stops.forEach(stop => stop());
 };

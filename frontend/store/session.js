@@ -81,10 +81,12 @@ export const restoreSession = () => async dispatch => {
 /** Forgets the user on this device. Resolves to the credentials that were in use. */
 export const endSession =
 	({ expired }) =>
-	async dispatch => {
+	async (dispatch, getState) => {
 		const credentials = await readCredentials();
 		if (!credentials) return null;
 		await clearCredentials();
+		// Several calls can meet their 401 together.
+		if (selectSession(getState()).status === "signedOut") return credentials;
 		dispatch(sessionEnded({ expired }));
 		dispatch(api.util.resetApiState());
 		await Promise.allSettled([

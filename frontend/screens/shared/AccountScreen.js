@@ -12,6 +12,7 @@ import {
 } from "../../components";
 import { useSession } from "../../hooks/useSession";
 import { useGetMeQuery } from "../../store/me";
+import { space } from "../../theme";
 import { RememberedCard } from "./account/RememberedCard";
 
 export const AccountScreen = () => {
@@ -35,7 +36,7 @@ export const AccountScreen = () => {
 		>
 			<Card>
 				<Summary icon="person" size={52} title={user.fullName} subtitle={user.phone}>
-					<Row>
+					<Row style={{ marginTop: space.tight }}>
 						<Chip tone="blue" title={t(`account.role.${user.role}`)} />
 					</Row>
 				</Summary>

@@ -52,3 +52,6 @@ export const loseSignal = async () => {
 			setOnline(true);
 		});
 };
+
+export const waitForCall = pattern =>
+	waitFor(() => expect(server.calls(pattern)).not.toHaveLength(0));

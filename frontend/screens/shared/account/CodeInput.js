@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Input } from "../../../components";
+import { type } from "../../../theme";
 
 export const CodeInput = props => {
 	const { t } = useTranslation();
@@ -10,6 +11,7 @@ export const CodeInput = props => {
 			icon="keypad"
 			inputMode="numeric"
 			autoComplete="one-time-code"
+			textStyle={{ ...type.heading, letterSpacing: 6 }}
 			{...props}
 		/>
 	);

@@ -1,0 +1,107 @@
+import { screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import {
+	currentRoute,
+	fill,
+	goTo,
+	scenes,
+	server,
+	startApp,
+	tap,
+	waitForCall,
+	waitForRoute,
+} from "./support";
+
+const NOTE = "What is wrong? (optional)";
+
+test("Continue waits for one of the six problems, and carries it to the map", async () => {
+	const customer = await scenes.customer();
+	await startApp(customer);
+	expect(screen.getAllByRole("radio")).toHaveLength(6);
+	expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
+
+	await tap("Flat tyre", "radio");
+	await tap("Continue");
+	await tap(/Skoda Octavia/);
+	await waitForRoute("IncidentLocation");
+	expect(currentRoute().params).toEqual({
+		problemType: "flat_tyre",
+		vehicleId: customer.vehicle.id,
+	});
+});
+
+test("the note belongs to Other alone", async () => {
+	await startApp(await scenes.customer());
+	await tap("Other", "radio");
+	await fill({ [NOTE]: " Smoke from the bonnet " });
+	await tap("Continue");
+	expect(currentRoute().params).toEqual({
+		problemType: "other",
+		note: "Smoke from the bonnet",
+	});
+
+	await tap("Back");
+	await tap("Out of fuel", "radio");
+	expect(screen.queryByLabelText(NOTE)).toBeNull();
+	await tap("Continue");
+	expect(currentRoute().params).toEqual({ problemType: "fuel" });
+});
+
+test("an accident offers the emergency number", async () => {
+	const { emergencyNumber } = await scenes.anyone.get("/config");
+	Linking.openURL.mockResolvedValue(true);
+	await startApp(await scenes.customer());
+	await tap("Accident", "radio");
+	await tap(`Call ${emergencyNumber}`);
+	expect(Linking.openURL).toHaveBeenCalledWith(`tel:${emergencyNumber}`);
+});
+
+test("the app reopens on a paid request, and Home keeps a card for it", async () => {
+	const customer = await scenes.customer();
+	const { id } = await scenes.requestAt("accepted", customer, await scenes.provider());
+	await startApp(customer);
+	await waitForRoute("RequestStatus");
+	expect(currentRoute().params).toEqual({ requestId: id });
+
+	await tap("Back");
+	await waitForRoute("Home");
+	await tap(/Request in progress/);
+	expect(currentRoute()).toMatchObject({
+		name: "RequestStatus",
+		params: { requestId: id },
+	});
+});
+
+test("a customer who has begun something else is not pulled away", async () => {
+	const customer = await scenes.customer();
+	await scenes.requestAt("paid", customer, await scenes.provider());
+	const release = server.slow("GET /requests?open");
+	await startApp(customer);
+	await waitForCall("GET /requests?open");
+	await tap("Out of fuel", "radio");
+	release();
+
+	await screen.findByText("Request in progress");
+	expect(currentRoute().name).toBe("Home");
+});
+
+test("a request that was never paid for is not resumed", async () => {
+	const customer = await scenes.customer();
+	const { id } = await scenes.requestAt("paid", customer, await scenes.provider());
+	await scenes.book(customer, await scenes.provider());
+	await startApp(customer);
+	await waitForRoute("RequestStatus");
+	expect(currentRoute().params).toEqual({ requestId: id });
+
+	await tap("Back");
+	expect(await screen.findAllByText("Request in progress")).toHaveLength(1);
+});
+
+test("a screen that crashes offers a fresh start", async () => {
+	const quiet = jest.spyOn(console, "error").mockImplementation(() => {});
+	await startApp(await scenes.customer());
+	await goTo("EditVehicle", { vehicle: null });
+	await tap("Start again");
+	await waitForRoute("Home");
+	quiet.mockRestore();
+});
