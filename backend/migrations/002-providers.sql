@@ -27,12 +27,53 @@ CREATE TABLE price_items (
 	PRIMARY KEY (provider_id, problem_type)
 );
 
--- `point` is the position as a unit vector, whose straight-line order is great-circle order.
+-- What search needs to know of a provider, apart from where they are.
+CREATE VIEW provider_offers AS
+SELECT user_id AS provider_id, status = 'approved' AND available AND NOT busy AS listed,
+	vehicle_types, prices, currency, business_name, kind, rating_avg, rating_count
+FROM provider_profiles, LATERAL (
+	SELECT jsonb_object_agg(problem_type, amount) AS prices, min(currency) AS currency
+	FROM price_items WHERE provider_id = user_id
+) priced;
+
+-- One row for each profile, from which search answers without a join. The position is null
+-- until first reported. The columns from `listed` on are a copy of provider_offers.
 CREATE TABLE provider_positions (
 	provider_id uuid PRIMARY KEY REFERENCES provider_profiles,
-	point cube NOT NULL,
-	lat float8 NOT NULL,
-	lng float8 NOT NULL,
-	seen_at timestamptz NOT NULL
-);
-CREATE INDEX ON provider_positions USING gist (point);
+	seen_at timestamptz,
+	lat float8,
+	lng float8,
+	-- The position as a unit vector, whose straight-line order is great-circle order.
+	point cube,
+	listed boolean NOT NULL,
+	vehicle_types text[] NOT NULL,
+	prices jsonb,
+	currency text,
+	business_name text NOT NULL,
+	kind text NOT NULL,
+	rating_avg float8,
+	rating_count integer NOT NULL
+)
+-- Every row is rewritten twice a minute, so leave room beside it and clean up early.
+WITH (fillfactor = 80, autovacuum_vacuum_scale_factor = 0.05);
+CREATE INDEX ON provider_positions USING gist (point) WHERE listed;
+
+-- Whoever changes a provider's prices must hold the lock on the profile, as updating it does.
+CREATE FUNCTION copy_provider_offer() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+	changed uuid := to_jsonb(coalesce(NEW, OLD)) ->> TG_ARGV[0];
+BEGIN
+	INSERT INTO provider_positions (provider_id, listed, vehicle_types, prices, currency,
+		business_name, kind, rating_avg, rating_count)
+	SELECT * FROM provider_offers WHERE provider_id = changed
+	ON CONFLICT (provider_id) DO UPDATE SET listed = excluded.listed,
+		vehicle_types = excluded.vehicle_types, prices = excluded.prices,
+		currency = excluded.currency, business_name = excluded.business_name,
+		kind = excluded.kind, rating_avg = excluded.rating_avg,
+		rating_count = excluded.rating_count;
+	RETURN NULL;
+END $$;
+CREATE TRIGGER copy_provider_offer AFTER INSERT OR UPDATE ON provider_profiles
+	FOR EACH ROW EXECUTE FUNCTION copy_provider_offer('user_id');
+CREATE TRIGGER copy_provider_offer AFTER INSERT OR UPDATE OR DELETE ON price_items
+	FOR EACH ROW EXECUTE FUNCTION copy_provider_offer('provider_id');

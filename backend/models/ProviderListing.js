@@ -5,41 +5,59 @@ import {
 	toUnitVector,
 } from "#rules";
 import { sql, sqlOne } from "../config/database.js";
+import { PAGE_READ } from "./paging.js";
+
+// A micrometre more, or rounding in the trigonometry would decide about exactly 50 km.
+const REACH = metresToChord(SEARCH_RADIUS_M + 1e-6);
 
 const FRESH = `seen_at >= now() - interval '${FRESH_POSITION_SECONDS} seconds'`;
-const CHORD = "point <-> cube($1::float8[])";
+const CHORD = "point <-> $1::cube";
 
-// The one definition of "eligible", for search and for booking.
+// The one definition of "eligible", for search and for booking. The box around the pin adds
+// no rule: it is what stops the index from looking further.
 const ELIGIBLE = `
-	SELECT p.user_id AS id, business_name, kind, amount AS price, currency, rating_avg,
-		rating_count, lat, lng, ${CHORD} AS chord
-	FROM provider_positions s
-	JOIN provider_profiles p ON p.user_id = s.provider_id
-	JOIN price_items i ON i.provider_id = s.provider_id AND problem_type = $3
-	WHERE status = 'approved' AND available AND NOT busy AND ${FRESH}
-		AND $2 = ANY (vehicle_types)
-		AND point <@ cube_enlarge(cube($1::float8[]), ${metresToChord(SEARCH_RADIUS_M + 1)}, 3)
-		AND ${CHORD} <= ${metresToChord(SEARCH_RADIUS_M)}`;
+	listed AND ${FRESH} AND $2 = ANY (vehicle_types) AND prices ? $3
+	AND point <@ cube_enlarge($1, ${REACH}, 3) AND ${CHORD} <= ${REACH}`;
 
-const valuesOf = need => [toUnitVector(need), need.vehicleType, need.problemType];
+const PRICE = "(prices -> $3)::integer AS price";
 
-export const findNearest = (need, after, limit) =>
-	sql(
-		`${ELIGIBLE} AND (${CHORD}, p.user_id) > ($4, $5) ORDER BY ${CHORD}, p.user_id LIMIT $6`,
-		[...valuesOf(need), after.chord, after.id, limit],
-	);
+// The index gives distance order alone, so take all who tie for the last place and then sort
+// by id too. The planner cannot know how crowded the box is; kept from knowing the limit as
+// well, it always reads nearest first and stops, and never sorts a whole city.
+const NEAREST = `
+	SELECT * FROM (
+		SELECT provider_id AS id, business_name, kind, ${PRICE}, currency, rating_avg,
+			rating_count, lat, lng, ${CHORD} AS chord
+		FROM provider_positions
+		WHERE ${ELIGIBLE} AND (${CHORD}, provider_id) > ($4, $5)
+		ORDER BY chord FETCH FIRST (SELECT ${PAGE_READ}) ROWS WITH TIES
+	) nearest
+	ORDER BY chord, id LIMIT ${PAGE_READ}`;
 
-/** The provider's search row for `{ lat, lng, vehicleType, problemType }`, or null. */
+const OFFER = `
+	SELECT ${PRICE}, currency FROM provider_positions WHERE ${ELIGIBLE} AND provider_id = $4`;
+
+const toCube = point => toUnitVector(point).join();
+const valuesOf = need => [toCube(need), need.vehicleType, need.problemType];
+
+/**
+ * A page of those eligible for `{ lat, lng, vehicleType, problemType }`, in order of
+ * `(chord, id)`, beginning past `after`.
+ */
+export const findNearest = (need, after) =>
+	sql(NEAREST, [...valuesOf(need), after.chord, after.id]);
+
+/** `{ price, currency }` if search would list this provider for this need, or else null. */
 export const findOffer = (providerId, need) =>
-	sqlOne(`${ELIGIBLE} AND p.user_id = $4`, [...valuesOf(need), providerId]);
+	sqlOne(OFFER, [...valuesOf(need), providerId]);
 
+/** Gives `{ available, onDuty }`, or null if there is no such profile. */
 export const savePosition = (providerId, position) =>
-	sql(
-		`INSERT INTO provider_positions (provider_id, point, lat, lng, seen_at)
-		VALUES ($1, cube($2::float8[]), $3, $4, now())
-		ON CONFLICT (provider_id) DO UPDATE
-		SET point = excluded.point, lat = $3, lng = $4, seen_at = now()`,
-		[providerId, toUnitVector(position), position.lat, position.lng],
+	sqlOne(
+		`UPDATE provider_positions SET point = $2, lat = $3, lng = $4, seen_at = now()
+		FROM provider_profiles WHERE provider_id = $1 AND user_id = $1
+		RETURNING available, listed OR busy AS on_duty`,
+		[providerId, toCube(position), position.lat, position.lng],
 	);
 
 export const readPosition = providerId =>

@@ -39,10 +39,9 @@ export const readProfile = async userId => {
 /** Editing keeps approval or suspension. It clears the reason for a turned-down profile. */
 export const saveProfile = (userId, { prices, ...details }) =>
 	inTransaction(async () => {
-		await ProviderProfile.create(
-			{ userId, ...details },
-			{ ignoreDuplicates: true, returning: false },
-		);
+		await ProviderProfile.bulkCreate([{ userId, ...details }], {
+			ignoreDuplicates: true,
+		});
 		const profile = await lockProvider(userId);
 		const statusReason = profile.status === "pending" ? null : profile.statusReason;
 		await profile.update({ ...details, statusReason });
@@ -69,12 +68,10 @@ export const setAvailability = (userId, { available, lat, lng }) =>
 		return readProfile(userId);
 	});
 
+/** `onDuty` tells the phone whether to go on reporting: for search, or for a job in hand. */
 export const reportPosition = async (userId, position) => {
-	const { available } = requireProfile(
-		await ProviderProfile.findByPk(userId, { raw: true }),
-	);
-	await savePosition(userId, position);
-	return { waiting: await findWaitingIds(userId), available };
+	const duty = requireProfile(await savePosition(userId, position));
+	return { waiting: await findWaitingIds(userId), ...duty };
 };
 
 /** Stored amounts would silently change their worth under another currency. */

@@ -1,29 +1,26 @@
 import { chordToMetres, estimateArrival, messages } from "#rules";
 import { invalid } from "../errors.js";
 import { findNearest } from "../models/ProviderListing.js";
-import { PAGE_READ, toPage } from "../models/paging.js";
+import { toPage } from "../models/paging.js";
 
 const START = { chord: -1, id: "00000000-0000-0000-0000-000000000000" };
+const CURSOR = /^(\d(?:\.\d+)?(?:e-\d+)?)_([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})$/;
+
+// The last row's place in the order, not a count of rows, so that those who come, go or move
+// between two pages shift nobody else.
+const toCursor = ({ chord, id }) => `${chord}_${id}`;
 
 const readCursor = cursor => {
-	const [, chord, id] =
-		/^(\d(?:\.\d+)?(?:e-\d{1,2})?)_([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})$/.exec(
-			cursor,
-		) ?? [];
+	const [, chord, id] = CURSOR.exec(cursor) ?? [];
 	if (!id) throw invalid({ cursor: messages.cursor });
 	return { chord: Number(chord), id };
 };
 
 const present = ({ chord, ...provider }) => {
-	const metres = chordToMetres(chord);
-	return {
-		...provider,
-		distanceM: Math.round(metres),
-		etaMinutes: estimateArrival(metres),
-	};
+	const distanceM = Math.round(chordToMetres(chord));
+	return { ...provider, distanceM, etaMinutes: estimateArrival(distanceM) };
 };
 
-export const searchProviders = async ({ cursor, ...need }) => {
-	const rows = await findNearest(need, cursor ? readCursor(cursor) : START, PAGE_READ);
-	return toPage(rows, row => `${row.chord}_${row.id}`, present);
-};
+/** One page of the providers within 50 km who can take this job, nearest first. */
+export const searchProviders = async ({ cursor, ...need }) =>
+	toPage(await findNearest(need, cursor ? readCursor(cursor) : START), toCursor, present);

@@ -84,6 +84,22 @@ CREATE FUNCTION pgboss.delete_queue(queue_name text) RETURNS void
       EXECUTE format('DROP TABLE IF EXISTS pgboss.%I', table_name);
     END;
     $$;
+CREATE FUNCTION public.copy_provider_offer() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+DECLARE
+	changed uuid := to_jsonb(coalesce(NEW, OLD)) ->> TG_ARGV[0];
+BEGIN
+	INSERT INTO provider_positions (provider_id, listed, vehicle_types, prices, currency,
+		business_name, kind, rating_avg, rating_count)
+	SELECT * FROM provider_offers WHERE provider_id = changed
+	ON CONFLICT (provider_id) DO UPDATE SET listed = excluded.listed,
+		vehicle_types = excluded.vehicle_types, prices = excluded.prices,
+		currency = excluded.currency, business_name = excluded.business_name,
+		kind = excluded.kind, rating_avg = excluded.rating_avg,
+		rating_count = excluded.rating_count;
+	RETURN NULL;
+END $$;
 CREATE FUNCTION public.mark_provider_busy() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -373,13 +389,6 @@ CREATE TABLE public.price_items (
     CONSTRAINT price_items_amount_check CHECK ((amount > 0)),
     CONSTRAINT price_items_problem_type_check CHECK ((problem_type = ANY (ARRAY['accident'::text, 'brakes_clutch'::text, 'fuel'::text, 'towing'::text, 'flat_tyre'::text, 'other'::text])))
 );
-CREATE TABLE public.provider_positions (
-    provider_id uuid NOT NULL,
-    point public.cube NOT NULL,
-    lat double precision NOT NULL,
-    lng double precision NOT NULL,
-    seen_at timestamp with time zone NOT NULL
-);
 CREATE TABLE public.provider_profiles (
     user_id uuid NOT NULL,
     business_name text NOT NULL,
@@ -398,6 +407,37 @@ CREATE TABLE public.provider_profiles (
     CONSTRAINT provider_profiles_kind_check CHECK ((kind = ANY (ARRAY['tow'::text, 'mechanic'::text, 'both'::text]))),
     CONSTRAINT provider_profiles_status_check CHECK ((status = ANY (ARRAY['pending'::text, 'approved'::text, 'suspended'::text])))
 );
+CREATE VIEW public.provider_offers AS
+ SELECT provider_profiles.user_id AS provider_id,
+    ((provider_profiles.status = 'approved'::text) AND provider_profiles.available AND (NOT provider_profiles.busy)) AS listed,
+    provider_profiles.vehicle_types,
+    priced.prices,
+    priced.currency,
+    provider_profiles.business_name,
+    provider_profiles.kind,
+    provider_profiles.rating_avg,
+    provider_profiles.rating_count
+   FROM public.provider_profiles,
+    LATERAL ( SELECT jsonb_object_agg(price_items.problem_type, price_items.amount) AS prices,
+            min(price_items.currency) AS currency
+           FROM public.price_items
+          WHERE (price_items.provider_id = provider_profiles.user_id)) priced;
+CREATE TABLE public.provider_positions (
+    provider_id uuid NOT NULL,
+    seen_at timestamp with time zone,
+    lat double precision,
+    lng double precision,
+    point public.cube,
+    listed boolean NOT NULL,
+    vehicle_types text[] NOT NULL,
+    prices jsonb,
+    currency text,
+    business_name text NOT NULL,
+    kind text NOT NULL,
+    rating_avg double precision,
+    rating_count integer NOT NULL
+)
+WITH (fillfactor='80', autovacuum_vacuum_scale_factor='0.05');
 CREATE UNLOGGED TABLE public.rate_limits (
     key character varying(255) NOT NULL,
     points integer DEFAULT 0 NOT NULL,
@@ -558,48 +598,48 @@ ALTER TABLE ONLY public.socket_io_attachments ALTER COLUMN id SET DEFAULT nextva
 COPY pgboss.archive (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy, archived_on) FROM stdin;
 \.
 COPY pgboss.j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
-aa5f3326-8c62-48b7-8bf9-98b9bb7219f4	text-notification	0	{"id": "1"}	created	1000000000	0	0	f	2027-01-06 06:12:20.635049+00	\N	\N	\N	00:00:20	2027-01-06 06:12:00.635049+00	\N	2037-01-03 06:12:20.635049+00	\N	\N	standard
-140856e1-29c1-4730-b42f-ddf0c08d1b66	text-notification	0	{"id": "3"}	created	1000000000	0	0	f	2027-01-06 06:12:20.824333+00	\N	\N	\N	00:00:20	2027-01-06 06:12:00.824333+00	\N	2037-01-03 06:12:20.824333+00	\N	\N	standard
-0ff1e36f-642b-4959-a05e-e744fa0d257f	text-notification	0	{"id": "6"}	created	1000000000	0	0	f	2027-01-06 06:12:21.161927+00	\N	\N	\N	00:00:20	2027-01-06 06:12:01.161927+00	\N	2037-01-03 06:12:21.161927+00	\N	\N	standard
-ef5e6de2-dc9d-4791-91db-39d2048d5ee0	text-notification	0	{"id": "8"}	created	1000000000	0	0	f	2027-01-06 06:12:21.326632+00	\N	\N	\N	00:00:20	2027-01-06 06:12:01.326632+00	\N	2037-01-03 06:12:21.326632+00	\N	\N	standard
-fd69117c-0fb8-4f0c-9a4d-6282c26e9773	text-notification	0	{"id": "10"}	created	1000000000	0	0	f	2027-01-06 06:12:21.781538+00	\N	\N	\N	00:00:20	2027-01-06 06:12:01.781538+00	\N	2037-01-03 06:12:21.781538+00	\N	\N	standard
-19bb226b-3f26-493d-a93e-a4b1cf8022c0	text-notification	0	{"id": "12"}	created	1000000000	0	0	f	2027-01-06 06:12:21.879927+00	\N	\N	\N	00:00:20	2027-01-06 06:12:01.879927+00	\N	2037-01-03 06:12:21.879927+00	\N	\N	standard
+7c76a2ec-d6f9-463a-b9b1-6fb271deb3c8	text-notification	0	{"id": "1"}	created	1000000000	0	0	f	2027-01-06 06:17:10.802952+00	\N	\N	\N	00:00:20	2027-01-06 06:16:50.802952+00	\N	2037-01-03 06:17:10.802952+00	\N	\N	standard
+a0391992-7568-4ea0-9d15-99695e652a36	text-notification	0	{"id": "3"}	created	1000000000	0	0	f	2027-01-06 06:17:10.877849+00	\N	\N	\N	00:00:20	2027-01-06 06:16:50.877849+00	\N	2037-01-03 06:17:10.877849+00	\N	\N	standard
+7c63636e-7349-4755-a355-779caba172a9	text-notification	0	{"id": "6"}	created	1000000000	0	0	f	2027-01-06 06:17:10.963259+00	\N	\N	\N	00:00:20	2027-01-06 06:16:50.963259+00	\N	2037-01-03 06:17:10.963259+00	\N	\N	standard
+dd48ed3c-79df-4571-9c71-6c8a45073c86	text-notification	0	{"id": "8"}	created	1000000000	0	0	f	2027-01-06 06:17:11.047167+00	\N	\N	\N	00:00:20	2027-01-06 06:16:51.047167+00	\N	2037-01-03 06:17:11.047167+00	\N	\N	standard
+dbf59186-ebcf-40ff-a9f9-49f10610b2e6	text-notification	0	{"id": "10"}	created	1000000000	0	0	f	2027-01-06 06:17:11.1959+00	\N	\N	\N	00:00:20	2027-01-06 06:16:51.1959+00	\N	2037-01-03 06:17:11.1959+00	\N	\N	standard
+705b4fe9-3877-4823-a4c4-bbc952856ab1	text-notification	0	{"id": "12"}	created	1000000000	0	0	f	2027-01-06 06:17:11.274614+00	\N	\N	\N	00:00:20	2027-01-06 06:16:51.274614+00	\N	2037-01-03 06:17:11.274614+00	\N	\N	standard
 \.
 COPY pgboss.j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
-558de630-a62f-4d3a-ae23-271326ed3f4e	reconcile-payment	0	{"id": "e9e53892756c7349eedcffd695f9c8"}	created	1000000000	0	0	f	2027-01-06 06:12:03.417619+00	\N	\N	\N	00:00:20	2027-01-06 06:12:00.417619+00	\N	2037-01-03 06:12:03.417619+00	\N	\N	standard
-1eb6517a-6623-4455-8339-caf007e475d0	reconcile-payment	0	{"id": "067e3f7ad3e9d929a162c6a57a7105"}	created	1000000000	0	0	f	2027-01-06 06:12:04.030425+00	\N	\N	\N	00:00:20	2027-01-06 06:12:01.030425+00	\N	2037-01-03 06:12:04.030425+00	\N	\N	standard
-155c1f43-455d-4eaf-aa0c-c70a901c506b	reconcile-payment	0	{"id": "a51c7e3106f8ed1fe53fe0471f1416"}	created	1000000000	0	0	f	2027-01-06 06:12:04.647118+00	\N	\N	\N	00:00:20	2027-01-06 06:12:01.647118+00	\N	2037-01-03 06:12:04.647118+00	\N	\N	standard
+24b4c14b-7275-44f2-bc21-6cc9bc53344f	reconcile-payment	0	{"id": "a60c567bd1636c1bf84e508846f2d5"}	created	1000000000	0	0	f	2027-01-06 06:16:53.758491+00	\N	\N	\N	00:00:20	2027-01-06 06:16:50.758491+00	\N	2037-01-03 06:16:53.758491+00	\N	\N	standard
+6de64ce0-aa60-486b-9b6d-b92e37f7a466	reconcile-payment	0	{"id": "9a5a2f8f3ba756a28370bb73667e91"}	created	1000000000	0	0	f	2027-01-06 06:16:53.93826+00	\N	\N	\N	00:00:20	2027-01-06 06:16:50.93826+00	\N	2037-01-03 06:16:53.93826+00	\N	\N	standard
+ad51ea58-7121-4930-b2e7-f7e2778d3e65	reconcile-payment	0	{"id": "7a417781d388c37cdd16c34f385ba5"}	created	1000000000	0	0	f	2027-01-06 06:16:54.16756+00	\N	\N	\N	00:00:20	2027-01-06 06:16:51.16756+00	\N	2037-01-03 06:16:54.16756+00	\N	\N	standard
 \.
 COPY pgboss.jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784 (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
 \.
 COPY pgboss.jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
-5e14192a-2d1b-4699-8f26-12be12c42f32	request-deadline	0	{"id": "159b51c6-cae5-4712-a477-0097657455d6"}	created	1000000000	0	0	f	2027-01-06 06:27:00.286812+00	\N	\N	\N	00:00:20	2027-01-06 06:12:00.286812+00	\N	2037-01-03 06:27:00.286812+00	\N	\N	standard
-ee5783ff-1045-44f2-b1a6-6bdd137adac6	request-deadline	0	{"id": "159b51c6-cae5-4712-a477-0097657455d6"}	created	1000000000	0	0	f	2027-01-06 06:17:00.635049+00	\N	\N	\N	00:00:20	2027-01-06 06:12:00.635049+00	\N	2037-01-03 06:17:00.635049+00	\N	\N	standard
-4f9917d7-5b41-4c7b-8fcc-7ac02d128434	request-deadline	0	{"id": "9ed935e4-8faa-4577-99f1-b3cfa021d41a"}	created	1000000000	0	0	f	2027-01-06 06:27:01.000835+00	\N	\N	\N	00:00:20	2027-01-06 06:12:01.000835+00	\N	2037-01-03 06:27:01.000835+00	\N	\N	standard
-ec2d1a60-72e2-4d86-91cf-20950b5a70ce	request-deadline	0	{"id": "9ed935e4-8faa-4577-99f1-b3cfa021d41a"}	created	1000000000	0	0	f	2027-01-06 06:17:01.161927+00	\N	\N	\N	00:00:20	2027-01-06 06:12:01.161927+00	\N	2037-01-03 06:17:01.161927+00	\N	\N	standard
-9d31741c-27e1-42ef-829a-ba95faf5c24f	request-deadline	0	{"id": "99476605-9d0d-41d5-9407-f713d63c9fe4"}	created	1000000000	0	0	f	2027-01-06 06:27:01.584033+00	\N	\N	\N	00:00:20	2027-01-06 06:12:01.584033+00	\N	2037-01-03 06:27:01.584033+00	\N	\N	standard
-c36c9d7f-5732-4018-97c7-f9a5fb3336ef	request-deadline	0	{"id": "99476605-9d0d-41d5-9407-f713d63c9fe4"}	created	1000000000	0	0	f	2027-01-06 06:17:01.781538+00	\N	\N	\N	00:00:20	2027-01-06 06:12:01.781538+00	\N	2037-01-03 06:17:01.781538+00	\N	\N	standard
+32ce132b-321d-4597-b1e4-f627ee438a0e	request-deadline	0	{"id": "3b5b7c50-ac83-4acc-8288-cf2eb83bc68c"}	created	1000000000	0	0	f	2027-01-06 06:31:50.733291+00	\N	\N	\N	00:00:20	2027-01-06 06:16:50.733291+00	\N	2037-01-03 06:31:50.733291+00	\N	\N	standard
+0af106c8-9c9e-435e-bef3-f9e281def73d	request-deadline	0	{"id": "3b5b7c50-ac83-4acc-8288-cf2eb83bc68c"}	created	1000000000	0	0	f	2027-01-06 06:21:50.802952+00	\N	\N	\N	00:00:20	2027-01-06 06:16:50.802952+00	\N	2037-01-03 06:21:50.802952+00	\N	\N	standard
+36aeb495-8e41-41bb-baa7-9a6a590efce5	request-deadline	0	{"id": "0907643e-6c1c-4fc6-b78e-dc4e88c9941c"}	created	1000000000	0	0	f	2027-01-06 06:31:50.927795+00	\N	\N	\N	00:00:20	2027-01-06 06:16:50.927795+00	\N	2037-01-03 06:31:50.927795+00	\N	\N	standard
+69da643b-15ca-4237-8add-b4b0b2230af4	request-deadline	0	{"id": "0907643e-6c1c-4fc6-b78e-dc4e88c9941c"}	created	1000000000	0	0	f	2027-01-06 06:21:50.963259+00	\N	\N	\N	00:00:20	2027-01-06 06:16:50.963259+00	\N	2037-01-03 06:21:50.963259+00	\N	\N	standard
+76d3a028-c60c-4874-bc47-56d466a6c3a8	request-deadline	0	{"id": "94a53807-fa57-4bcc-870c-9fa97e5421cd"}	created	1000000000	0	0	f	2027-01-06 06:31:51.146611+00	\N	\N	\N	00:00:20	2027-01-06 06:16:51.146611+00	\N	2037-01-03 06:31:51.146611+00	\N	\N	standard
+8fb9d983-c73b-4d85-b179-ad6a709e8a59	request-deadline	0	{"id": "94a53807-fa57-4bcc-870c-9fa97e5421cd"}	created	1000000000	0	0	f	2027-01-06 06:21:51.1959+00	\N	\N	\N	00:00:20	2027-01-06 06:16:51.1959+00	\N	2037-01-03 06:21:51.1959+00	\N	\N	standard
 \.
 COPY pgboss.queue (name, policy, retry_limit, retry_delay, retry_backoff, expire_seconds, retention_minutes, dead_letter, partition_name, created_on, updated_on) FROM stdin;
-request-deadline	standard	1000000000	0	\N	20	5256000	\N	jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c	2027-01-06 06:11:53.073869+00	2027-01-06 06:11:53.073869+00
-reconcile-payment	standard	1000000000	0	\N	20	5256000	\N	j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c	2027-01-06 06:11:53.073869+00	2027-01-06 06:11:53.073869+00
-settle-refund	standard	1000000000	0	\N	20	5256000	\N	jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784	2027-01-06 06:11:53.073869+00	2027-01-06 06:11:53.073869+00
-text-notification	standard	1000000000	0	\N	20	5256000	\N	j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca	2027-01-06 06:11:53.073869+00	2027-01-06 06:11:53.073869+00
+request-deadline	standard	1000000000	0	\N	20	5256000	\N	jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c	2027-01-06 06:16:49.120735+00	2027-01-06 06:16:49.120735+00
+reconcile-payment	standard	1000000000	0	\N	20	5256000	\N	j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c	2027-01-06 06:16:49.120735+00	2027-01-06 06:16:49.120735+00
+settle-refund	standard	1000000000	0	\N	20	5256000	\N	jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784	2027-01-06 06:16:49.120735+00	2027-01-06 06:16:49.120735+00
+text-notification	standard	1000000000	0	\N	20	5256000	\N	j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca	2027-01-06 06:16:49.120735+00	2027-01-06 06:16:49.120735+00
 \.
 COPY pgboss.schedule (name, cron, timezone, data, options, created_on, updated_on) FROM stdin;
 \.
 COPY pgboss.subscription (event, name, created_on, updated_on) FROM stdin;
 \.
 COPY pgboss.version (version, maintained_on, cron_on, monitored_on) FROM stdin;
-24	2027-01-06 06:11:58.074374+00	\N	\N
+24	\N	\N	\N
 \.
 COPY public.cases (id, request_id, kind, opened_by, reason, note, created_at, closed_at) FROM stdin;
-1	99476605-9d0d-41d5-9407-f713d63c9fe4	dispute	b2b7dfe6-c39f-4240-ae54-9166567947fe	Still waiting	\N	2027-01-06 06:12:01.913958+00	\N
+1	94a53807-fa57-4bcc-870c-9fa97e5421cd	dispute	73cde572-79e1-4a1d-8478-c6065e39cea8	Still waiting	\N	2027-01-06 06:16:51.286101+00	\N
 \.
 COPY public.incidents (id, customer_id, vehicle_id, problem_type, note, lat, lng, address, created_at) FROM stdin;
-552fe4bb-c4ac-40ce-ae52-43a11cb0029a	b2b7dfe6-c39f-4240-ae54-9166567947fe	86f1d390-85a4-491a-aaaa-71537d2dab34	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 06:12:00.24354+00
-b90c23f6-5b18-462f-bbe3-8f9b61d0993d	b2b7dfe6-c39f-4240-ae54-9166567947fe	86f1d390-85a4-491a-aaaa-71537d2dab34	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 06:12:00.984283+00
-04bb7d11-3104-4e91-a676-1a2edaa10971	b2b7dfe6-c39f-4240-ae54-9166567947fe	86f1d390-85a4-491a-aaaa-71537d2dab34	flat_tyre	Northbound, past exit 12 <b>'%' 🚗	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 06:12:01.560091+00
+319324ae-4fdf-4e14-bb14-0a20e0fcdc64	73cde572-79e1-4a1d-8478-c6065e39cea8	ad41f703-e1bb-4037-866a-270e770f45c9	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 06:16:50.724911+00
+9aefc3ca-b2e0-4a02-a5db-7284ff357f20	73cde572-79e1-4a1d-8478-c6065e39cea8	ad41f703-e1bb-4037-866a-270e770f45c9	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 06:16:50.922999+00
+8da8723e-1275-47c4-8cdb-3932b9b3f232	73cde572-79e1-4a1d-8478-c6065e39cea8	ad41f703-e1bb-4037-866a-270e770f45c9	flat_tyre	Northbound, past exit 12 <b>'%' 🚗	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 06:16:51.140803+00
 \.
 COPY public.migrations (name) FROM stdin;
 001-accounts.sql
@@ -609,92 +649,92 @@ COPY public.migrations (name) FROM stdin;
 005-office.sql
 \.
 COPY public.notifications (id, user_id, kind, request_id, sent_at, read_at, texted_at) FROM stdin;
-1	557bb159-df69-4844-9358-86c5ec414246	new_request	159b51c6-cae5-4712-a477-0097657455d6	2027-01-06 06:12:00.635049+00	\N	\N
-2	b2b7dfe6-c39f-4240-ae54-9166567947fe	received	159b51c6-cae5-4712-a477-0097657455d6	2027-01-06 06:12:00.781535+00	\N	\N
-3	b2b7dfe6-c39f-4240-ae54-9166567947fe	accepted	159b51c6-cae5-4712-a477-0097657455d6	2027-01-06 06:12:00.824333+00	\N	\N
-4	557bb159-df69-4844-9358-86c5ec414246	arrived	159b51c6-cae5-4712-a477-0097657455d6	2027-01-06 06:12:00.869722+00	\N	\N
-5	b2b7dfe6-c39f-4240-ae54-9166567947fe	completed	159b51c6-cae5-4712-a477-0097657455d6	2027-01-06 06:12:00.896994+00	\N	\N
-6	557bb159-df69-4844-9358-86c5ec414246	new_request	9ed935e4-8faa-4577-99f1-b3cfa021d41a	2027-01-06 06:12:01.161927+00	\N	\N
-7	b2b7dfe6-c39f-4240-ae54-9166567947fe	received	9ed935e4-8faa-4577-99f1-b3cfa021d41a	2027-01-06 06:12:01.282009+00	\N	\N
-8	b2b7dfe6-c39f-4240-ae54-9166567947fe	refused	9ed935e4-8faa-4577-99f1-b3cfa021d41a	2027-01-06 06:12:01.326632+00	\N	\N
-9	b2b7dfe6-c39f-4240-ae54-9166567947fe	refunded	9ed935e4-8faa-4577-99f1-b3cfa021d41a	2027-01-06 06:12:01.406524+00	\N	\N
-10	557bb159-df69-4844-9358-86c5ec414246	new_request	99476605-9d0d-41d5-9407-f713d63c9fe4	2027-01-06 06:12:01.781538+00	\N	\N
-11	b2b7dfe6-c39f-4240-ae54-9166567947fe	received	99476605-9d0d-41d5-9407-f713d63c9fe4	2027-01-06 06:12:01.840361+00	\N	\N
-12	b2b7dfe6-c39f-4240-ae54-9166567947fe	accepted	99476605-9d0d-41d5-9407-f713d63c9fe4	2027-01-06 06:12:01.879927+00	\N	\N
+1	fda323cf-0a13-4ec1-a14b-6e63cad3459c	new_request	3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	2027-01-06 06:16:50.802952+00	\N	\N
+2	73cde572-79e1-4a1d-8478-c6065e39cea8	received	3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	2027-01-06 06:16:50.868096+00	\N	\N
+3	73cde572-79e1-4a1d-8478-c6065e39cea8	accepted	3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	2027-01-06 06:16:50.877849+00	\N	\N
+4	fda323cf-0a13-4ec1-a14b-6e63cad3459c	arrived	3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	2027-01-06 06:16:50.888075+00	\N	\N
+5	73cde572-79e1-4a1d-8478-c6065e39cea8	completed	3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	2027-01-06 06:16:50.897413+00	\N	\N
+6	fda323cf-0a13-4ec1-a14b-6e63cad3459c	new_request	0907643e-6c1c-4fc6-b78e-dc4e88c9941c	2027-01-06 06:16:50.963259+00	\N	\N
+7	73cde572-79e1-4a1d-8478-c6065e39cea8	received	0907643e-6c1c-4fc6-b78e-dc4e88c9941c	2027-01-06 06:16:51.032516+00	\N	\N
+8	73cde572-79e1-4a1d-8478-c6065e39cea8	refused	0907643e-6c1c-4fc6-b78e-dc4e88c9941c	2027-01-06 06:16:51.047167+00	\N	\N
+9	73cde572-79e1-4a1d-8478-c6065e39cea8	refunded	0907643e-6c1c-4fc6-b78e-dc4e88c9941c	2027-01-06 06:16:51.062518+00	\N	\N
+10	fda323cf-0a13-4ec1-a14b-6e63cad3459c	new_request	94a53807-fa57-4bcc-870c-9fa97e5421cd	2027-01-06 06:16:51.1959+00	\N	\N
+11	73cde572-79e1-4a1d-8478-c6065e39cea8	received	94a53807-fa57-4bcc-870c-9fa97e5421cd	2027-01-06 06:16:51.259536+00	\N	\N
+12	73cde572-79e1-4a1d-8478-c6065e39cea8	accepted	94a53807-fa57-4bcc-870c-9fa97e5421cd	2027-01-06 06:16:51.274614+00	\N	\N
 \.
 COPY public.operator_actions (id, operator_id, action, provider_id, request_id, reason, created_at) FROM stdin;
-1	8423fd32-c176-4442-866e-eb15a2851f78	approve	557bb159-df69-4844-9358-86c5ec414246	\N	\N	2027-01-06 06:12:00.055325+00
+1	5827d62a-ed2d-47a0-8ba9-44fe39d42e97	approve	fda323cf-0a13-4ec1-a14b-6e63cad3459c	\N	\N	2027-01-06 06:16:50.672221+00
 \.
 COPY public.payments (id, request_id, state, amount, currency, card_ref, remember_card, checkout_url, error, created_at, submitted_at) FROM stdin;
-e9e53892756c7349eedcffd695f9c8	159b51c6-cae5-4712-a477-0097657455d6	succeeded	10000	USD	\N	f	http://127.0.0.1:37021/trial/checkout/payment_link/roadside_trial/e9e53892756c7349eedcffd695f9c8	\N	2027-01-06 06:12:00.422+00	2027-01-06 06:12:00.422+00
-067e3f7ad3e9d929a162c6a57a7105	9ed935e4-8faa-4577-99f1-b3cfa021d41a	succeeded	10000	USD	\N	f	http://127.0.0.1:37021/trial/checkout/payment_link/roadside_trial/067e3f7ad3e9d929a162c6a57a7105	\N	2027-01-06 06:12:01.031+00	2027-01-06 06:12:01.031+00
-a51c7e3106f8ed1fe53fe0471f1416	99476605-9d0d-41d5-9407-f713d63c9fe4	succeeded	10000	USD	\N	f	http://127.0.0.1:37021/trial/checkout/payment_link/roadside_trial/a51c7e3106f8ed1fe53fe0471f1416	\N	2027-01-06 06:12:01.647+00	2027-01-06 06:12:01.647+00
+a60c567bd1636c1bf84e508846f2d5	3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	succeeded	10000	USD	\N	f	http://127.0.0.1:37003/trial/checkout/payment_link/roadside_trial/a60c567bd1636c1bf84e508846f2d5	\N	2027-01-06 06:16:50.759+00	2027-01-06 06:16:50.759+00
+9a5a2f8f3ba756a28370bb73667e91	0907643e-6c1c-4fc6-b78e-dc4e88c9941c	succeeded	10000	USD	\N	f	http://127.0.0.1:37003/trial/checkout/payment_link/roadside_trial/9a5a2f8f3ba756a28370bb73667e91	\N	2027-01-06 06:16:50.938+00	2027-01-06 06:16:50.938+00
+7a417781d388c37cdd16c34f385ba5	94a53807-fa57-4bcc-870c-9fa97e5421cd	succeeded	10000	USD	\N	f	http://127.0.0.1:37003/trial/checkout/payment_link/roadside_trial/7a417781d388c37cdd16c34f385ba5	\N	2027-01-06 06:16:51.168+00	2027-01-06 06:16:51.168+00
 \.
 COPY public.phone_codes (id, phone, purpose, code_hash, account, tries, anonymous_tries, sent_at) FROM stdin;
 \.
 COPY public.price_items (provider_id, problem_type, amount, currency) FROM stdin;
-557bb159-df69-4844-9358-86c5ec414246	flat_tyre	10000	USD
+fda323cf-0a13-4ec1-a14b-6e63cad3459c	flat_tyre	10000	USD
 \.
-COPY public.provider_positions (provider_id, point, lat, lng, seen_at) FROM stdin;
-557bb159-df69-4844-9358-86c5ec414246	(0.6998922568247805, 0.0944662035014895, 0.7079738450202314)	45.0703	7.6869	2027-01-06 06:12:00.098159+00
+COPY public.provider_positions (provider_id, seen_at, lat, lng, point, listed, vehicle_types, prices, currency, business_name, kind, rating_avg, rating_count) FROM stdin;
+fda323cf-0a13-4ec1-a14b-6e63cad3459c	2027-01-06 06:16:50.687357+00	45.0703	7.6869	(0.6998922568247805, 0.0944662035014895, 0.7079738450202314)	f	{car,motorcycle}	{"flat_tyre": 10000}	USD	Ridge Road Towing	both	4	1
 \.
 COPY public.provider_profiles (user_id, business_name, kind, vehicle_types, base_lat, base_lng, status, status_reason, available, busy, rating_sum, rating_count, created_at) FROM stdin;
-557bb159-df69-4844-9358-86c5ec414246	Ridge Road Towing	both	{car,motorcycle}	45.0703	7.6869	approved	\N	t	t	4	1	2027-01-06 06:11:59.683339+00
+fda323cf-0a13-4ec1-a14b-6e63cad3459c	Ridge Road Towing	both	{car,motorcycle}	45.0703	7.6869	approved	\N	t	t	4	1	2027-01-06 06:16:50.576601+00
 \.
 COPY public.rate_limits (key, points, expire) FROM stdin;
-codesByPhoneAndAddress:+12025550101 127.0.0.1	1	1799219518464
-codesByPhone:+12025550101	1	1799219518466
-codesByPhoneAndAddress:+12025550102 127.0.0.1	1	1799219519199
-codesByPhone:+12025550102	1	1799219519206
-codesByAddress:127.0.0.1	2	1799219518467
-accountCallsByAddress:127.0.0.1	5	1799216218358
-signInsByPhone:+12025550103	1	1799219519792
-writesByUser:b2b7dfe6-c39f-4240-ae54-9166567947fe	7	1799215979054
-paymentsByUser:b2b7dfe6-c39f-4240-ae54-9166567947fe	3	1799215980407
-reportsByUser:b2b7dfe6-c39f-4240-ae54-9166567947fe	1	1799219521912
+codesByPhoneAndAddress:+12025550101 127.0.0.1	1	1799219810315
+codesByPhone:+12025550101	1	1799219810316
+codesByPhoneAndAddress:+12025550102 127.0.0.1	1	1799219810467
+codesByPhone:+12025550102	1	1799219810467
+codesByAddress:127.0.0.1	2	1799219810316
+accountCallsByAddress:127.0.0.1	5	1799216510298
+signInsByPhone:+12025550103	1	1799219810600
+writesByUser:73cde572-79e1-4a1d-8478-c6065e39cea8	7	1799216270447
+paymentsByUser:73cde572-79e1-4a1d-8478-c6065e39cea8	3	1799216270757
+reportsByUser:73cde572-79e1-4a1d-8478-c6065e39cea8	1	1799219811285
 \.
 COPY public.ratings (request_id, stars, comment, created_at) FROM stdin;
-159b51c6-cae5-4712-a477-0097657455d6	4	Quick	2027-01-06 06:12:00.934143+00
+3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	4	Quick	2027-01-06 06:16:50.908254+00
 \.
 COPY public.refunds (payment_id, request_id, service_id, state, failures, error, created_at, settled_at) FROM stdin;
-067e3f7ad3e9d929a162c6a57a7105	9ed935e4-8faa-4577-99f1-b3cfa021d41a	a3c7e4330118c803ab1383c1070d78	succeeded	0	\N	2027-01-06 06:12:01.326632+00	2027-01-06 06:12:01.42+00
+9a5a2f8f3ba756a28370bb73667e91	0907643e-6c1c-4fc6-b78e-dc4e88c9941c	581061a8ccb01f725e77444cf194e7	succeeded	0	\N	2027-01-06 06:16:51.047167+00	2027-01-06 06:16:51.064+00
 \.
 COPY public.request_moves (request_id, status, serial, actor, actor_id, created_at) FROM stdin;
-159b51c6-cae5-4712-a477-0097657455d6	paid	1	system	\N	2027-01-06 06:12:00.644+00
-159b51c6-cae5-4712-a477-0097657455d6	received	2	provider	557bb159-df69-4844-9358-86c5ec414246	2027-01-06 06:12:00.782+00
-159b51c6-cae5-4712-a477-0097657455d6	accepted	3	provider	557bb159-df69-4844-9358-86c5ec414246	2027-01-06 06:12:00.824+00
-159b51c6-cae5-4712-a477-0097657455d6	arrived	4	customer	b2b7dfe6-c39f-4240-ae54-9166567947fe	2027-01-06 06:12:00.87+00
-159b51c6-cae5-4712-a477-0097657455d6	completed	5	provider	557bb159-df69-4844-9358-86c5ec414246	2027-01-06 06:12:00.897+00
-9ed935e4-8faa-4577-99f1-b3cfa021d41a	paid	6	system	\N	2027-01-06 06:12:01.167+00
-9ed935e4-8faa-4577-99f1-b3cfa021d41a	received	7	provider	557bb159-df69-4844-9358-86c5ec414246	2027-01-06 06:12:01.283+00
-9ed935e4-8faa-4577-99f1-b3cfa021d41a	refused	8	provider	557bb159-df69-4844-9358-86c5ec414246	2027-01-06 06:12:01.33+00
-9ed935e4-8faa-4577-99f1-b3cfa021d41a	refunded	9	system	\N	2027-01-06 06:12:01.42+00
-99476605-9d0d-41d5-9407-f713d63c9fe4	paid	10	system	\N	2027-01-06 06:12:01.781+00
-99476605-9d0d-41d5-9407-f713d63c9fe4	received	11	provider	557bb159-df69-4844-9358-86c5ec414246	2027-01-06 06:12:01.842+00
-99476605-9d0d-41d5-9407-f713d63c9fe4	accepted	12	provider	557bb159-df69-4844-9358-86c5ec414246	2027-01-06 06:12:01.88+00
+3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	paid	1	system	\N	2027-01-06 06:16:50.803+00
+3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	received	2	provider	fda323cf-0a13-4ec1-a14b-6e63cad3459c	2027-01-06 06:16:50.868+00
+3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	accepted	3	provider	fda323cf-0a13-4ec1-a14b-6e63cad3459c	2027-01-06 06:16:50.878+00
+3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	arrived	4	customer	73cde572-79e1-4a1d-8478-c6065e39cea8	2027-01-06 06:16:50.888+00
+3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	completed	5	provider	fda323cf-0a13-4ec1-a14b-6e63cad3459c	2027-01-06 06:16:50.897+00
+0907643e-6c1c-4fc6-b78e-dc4e88c9941c	paid	6	system	\N	2027-01-06 06:16:50.964+00
+0907643e-6c1c-4fc6-b78e-dc4e88c9941c	received	7	provider	fda323cf-0a13-4ec1-a14b-6e63cad3459c	2027-01-06 06:16:51.033+00
+0907643e-6c1c-4fc6-b78e-dc4e88c9941c	refused	8	provider	fda323cf-0a13-4ec1-a14b-6e63cad3459c	2027-01-06 06:16:51.047+00
+0907643e-6c1c-4fc6-b78e-dc4e88c9941c	refunded	9	system	\N	2027-01-06 06:16:51.064+00
+94a53807-fa57-4bcc-870c-9fa97e5421cd	paid	10	system	\N	2027-01-06 06:16:51.196+00
+94a53807-fa57-4bcc-870c-9fa97e5421cd	received	11	provider	fda323cf-0a13-4ec1-a14b-6e63cad3459c	2027-01-06 06:16:51.259+00
+94a53807-fa57-4bcc-870c-9fa97e5421cd	accepted	12	provider	fda323cf-0a13-4ec1-a14b-6e63cad3459c	2027-01-06 06:16:51.274+00
 \.
 COPY public.service_requests (id, serial, incident_id, customer_id, provider_id, price, commission, provider_net, currency, vehicle, status, payment_ref, refusal_reason, cancel_reason, answer_by, created_at, paid_at, received_at, accepted_at, refused_at, expired_at, arrived_at, completed_at, cancelled_at, refunded_at) FROM stdin;
-159b51c6-cae5-4712-a477-0097657455d6	1	552fe4bb-c4ac-40ce-ae52-43a11cb0029a	b2b7dfe6-c39f-4240-ae54-9166567947fe	557bb159-df69-4844-9358-86c5ec414246	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	completed	e9e53892756c7349eedcffd695f9c8	\N	\N	2027-01-06 06:17:00.644+00	2027-01-06 06:12:00.286812+00	2027-01-06 06:12:00.644+00	2027-01-06 06:12:00.782+00	2027-01-06 06:12:00.824+00	\N	\N	2027-01-06 06:12:00.87+00	2027-01-06 06:12:00.897+00	\N	\N
-9ed935e4-8faa-4577-99f1-b3cfa021d41a	2	b90c23f6-5b18-462f-bbe3-8f9b61d0993d	b2b7dfe6-c39f-4240-ae54-9166567947fe	557bb159-df69-4844-9358-86c5ec414246	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	refunded	067e3f7ad3e9d929a162c6a57a7105	too_far	\N	2027-01-06 06:17:01.167+00	2027-01-06 06:12:01.000835+00	2027-01-06 06:12:01.167+00	2027-01-06 06:12:01.283+00	\N	2027-01-06 06:12:01.33+00	\N	\N	\N	\N	2027-01-06 06:12:01.42+00
-99476605-9d0d-41d5-9407-f713d63c9fe4	3	04bb7d11-3104-4e91-a676-1a2edaa10971	b2b7dfe6-c39f-4240-ae54-9166567947fe	557bb159-df69-4844-9358-86c5ec414246	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	accepted	a51c7e3106f8ed1fe53fe0471f1416	\N	\N	2027-01-06 06:17:01.781+00	2027-01-06 06:12:01.584033+00	2027-01-06 06:12:01.781+00	2027-01-06 06:12:01.842+00	2027-01-06 06:12:01.88+00	\N	\N	\N	\N	\N	\N
+3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	1	319324ae-4fdf-4e14-bb14-0a20e0fcdc64	73cde572-79e1-4a1d-8478-c6065e39cea8	fda323cf-0a13-4ec1-a14b-6e63cad3459c	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	completed	a60c567bd1636c1bf84e508846f2d5	\N	\N	2027-01-06 06:21:50.803+00	2027-01-06 06:16:50.733291+00	2027-01-06 06:16:50.803+00	2027-01-06 06:16:50.868+00	2027-01-06 06:16:50.878+00	\N	\N	2027-01-06 06:16:50.888+00	2027-01-06 06:16:50.897+00	\N	\N
+0907643e-6c1c-4fc6-b78e-dc4e88c9941c	2	9aefc3ca-b2e0-4a02-a5db-7284ff357f20	73cde572-79e1-4a1d-8478-c6065e39cea8	fda323cf-0a13-4ec1-a14b-6e63cad3459c	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	refunded	9a5a2f8f3ba756a28370bb73667e91	too_far	\N	2027-01-06 06:21:50.964+00	2027-01-06 06:16:50.927795+00	2027-01-06 06:16:50.964+00	2027-01-06 06:16:51.033+00	\N	2027-01-06 06:16:51.047+00	\N	\N	\N	\N	2027-01-06 06:16:51.064+00
+94a53807-fa57-4bcc-870c-9fa97e5421cd	3	8da8723e-1275-47c4-8cdb-3932b9b3f232	73cde572-79e1-4a1d-8478-c6065e39cea8	fda323cf-0a13-4ec1-a14b-6e63cad3459c	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	accepted	7a417781d388c37cdd16c34f385ba5	\N	\N	2027-01-06 06:21:51.196+00	2027-01-06 06:16:51.146611+00	2027-01-06 06:16:51.196+00	2027-01-06 06:16:51.259+00	2027-01-06 06:16:51.274+00	\N	\N	\N	\N	\N	\N
 \.
 COPY public.sessions (id, user_id, push_endpoint, expires_at) FROM stdin;
-52c61e9d-1ebb-43ff-ae51-5eada2b72e3a	b2b7dfe6-c39f-4240-ae54-9166567947fe	\N	2029-01-05 06:11:58.918623+00
-9815fa33-0d2d-4bf9-80c1-3061a53b3836	557bb159-df69-4844-9358-86c5ec414246	\N	2029-01-05 06:11:59.602027+00
-1815d7bc-4cba-472c-82b3-770ec6085d23	8423fd32-c176-4442-866e-eb15a2851f78	\N	2027-01-07 06:12:00.035497+00
+de786cb4-b884-41df-bd08-fd649f545af5	73cde572-79e1-4a1d-8478-c6065e39cea8	\N	2029-01-05 06:16:50.429576+00
+3129f9b3-d400-41d9-b358-1d4ae294085b	fda323cf-0a13-4ec1-a14b-6e63cad3459c	\N	2029-01-05 06:16:50.561838+00
+6f69a6df-0801-4a7a-b9fc-67f2eb228677	5827d62a-ed2d-47a0-8ba9-44fe39d42e97	\N	2027-01-07 06:16:50.665415+00
 \.
 COPY public.socket_io_attachments (id, created_at, payload) FROM stdin;
 \.
 COPY public.users (id, auth_id, role, full_name, phone, password_hash, push_endpoint, card_ref, card_last4, created_at) FROM stdin;
-8423fd32-c176-4442-866e-eb15a2851f78	14cc6cdd-7c05-4642-806a-645577e0ba48	operator	Test Operator	+12025550103	$2b$10$BvFmaa7iNYgjdJqVbueRfubWYx1LNbrNjNsSbh/u541ggkbVOFmkS	\N	\N	\N	2027-01-06 06:11:58.206918+00
-b2b7dfe6-c39f-4240-ae54-9166567947fe	3c3a23cb-5c7f-4420-ba6a-a4675bea2350	customer	Test customer	+12025550101	$2b$10$4t5rqlQTyoiYBTHo6rkdeu2Z.MkmMXGXiyGg6KwUygpH93M9Du/b2	\N	\N	\N	2027-01-06 06:11:58.918623+00
-557bb159-df69-4844-9358-86c5ec414246	ae6e0744-0221-466c-9030-0a7eaf83f0d4	provider	Test provider	+12025550102	$2b$10$KWSEf.3qtHyV3jAK/5wIveJWkuzXJ2Q6diS2fBAd6ubeYB3VqGVg6	\N	\N	\N	2027-01-06 06:11:59.602027+00
+5827d62a-ed2d-47a0-8ba9-44fe39d42e97	f44b592c-dead-4ca3-83fc-9165f1a7fa1a	operator	Test Operator	+12025550103	$2b$10$EuEap.TlEdpKzB6.AMqIdeUx91hPdoAlEm7Sbv1YamLhNK4.NjAdy	\N	\N	\N	2027-01-06 06:16:50.266734+00
+73cde572-79e1-4a1d-8478-c6065e39cea8	549cc23a-09d7-4790-b2bf-bf82e15e09f6	customer	Test customer	+12025550101	$2b$10$Lx6d5GCmLVsmV0n6TPFZU.0XDlcsMkg4EusqPC.SOBfNuAIR9ZpgO	\N	\N	\N	2027-01-06 06:16:50.429576+00
+fda323cf-0a13-4ec1-a14b-6e63cad3459c	c355795b-aeee-4c65-a9d8-647e942252c1	provider	Test provider	+12025550102	$2b$10$n3lrm0b0pmhPA9g6MwhDfuinDbgHOdYjoawrF2vT5zA1m/TSgLsni	\N	\N	\N	2027-01-06 06:16:50.561838+00
 \.
 COPY public.vehicles (id, owner_id, type, make, model, plate, colour, year, created_at, deleted_at) FROM stdin;
-86f1d390-85a4-491a-aaaa-71537d2dab34	b2b7dfe6-c39f-4240-ae54-9166567947fe	car	Skoda	Octavia	AB-123	Green	\N	2027-01-06 06:11:59.113889+00	\N
+ad41f703-e1bb-4037-866a-270e770f45c9	73cde572-79e1-4a1d-8478-c6065e39cea8	car	Skoda	Octavia	AB-123	Green	\N	2027-01-06 06:16:50.454781+00	\N
 \.
 COPY public.wallet_entries (id, provider_id, request_id, kind, amount, created_at) FROM stdin;
-1	557bb159-df69-4844-9358-86c5ec414246	159b51c6-cae5-4712-a477-0097657455d6	earning	9000	2027-01-06 06:12:00.896994+00
+1	fda323cf-0a13-4ec1-a14b-6e63cad3459c	3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	earning	9000	2027-01-06 06:16:50.897413+00
 \.
 SELECT pg_catalog.setval('public.cases_id_seq', 1, true);
 SELECT pg_catalog.setval('public.notifications_id_seq', 12, true);
@@ -807,7 +847,7 @@ CREATE INDEX operator_actions_provider_id_idx ON public.operator_actions USING b
 CREATE INDEX operator_actions_request_id_idx ON public.operator_actions USING btree (request_id);
 CREATE INDEX payments_request_id_created_at_idx ON public.payments USING btree (request_id, created_at);
 CREATE INDEX phone_codes_phone_idx ON public.phone_codes USING btree (phone);
-CREATE INDEX provider_positions_point_idx ON public.provider_positions USING gist (point);
+CREATE INDEX provider_positions_point_idx ON public.provider_positions USING gist (point) WHERE listed;
 CREATE INDEX provider_profiles_created_at_user_id_idx ON public.provider_profiles USING btree (created_at, user_id);
 CREATE INDEX provider_profiles_status_created_at_user_id_idx ON public.provider_profiles USING btree (status, created_at, user_id) WHERE (status <> 'approved'::text);
 CREATE INDEX refunds_request_id_idx ON public.refunds USING btree (request_id);
@@ -826,6 +866,8 @@ ALTER INDEX pgboss.job_pkey ATTACH PARTITION pgboss.j5a9d473f4fcbcc9e5c11becf72b
 ALTER INDEX pgboss.job_pkey ATTACH PARTITION pgboss.j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c_pkey;
 ALTER INDEX pgboss.job_pkey ATTACH PARTITION pgboss.jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784_pkey;
 ALTER INDEX pgboss.job_pkey ATTACH PARTITION pgboss.jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c_pkey;
+CREATE TRIGGER copy_provider_offer AFTER INSERT OR DELETE OR UPDATE ON public.price_items FOR EACH ROW EXECUTE FUNCTION public.copy_provider_offer('provider_id');
+CREATE TRIGGER copy_provider_offer AFTER INSERT OR UPDATE ON public.provider_profiles FOR EACH ROW EXECUTE FUNCTION public.copy_provider_offer('user_id');
 CREATE TRIGGER mark_provider_busy AFTER UPDATE OF status ON public.service_requests FOR EACH ROW WHEN (((old.status = ANY (ARRAY['accepted'::text, 'arrived'::text])) <> (new.status = ANY (ARRAY['accepted'::text, 'arrived'::text])))) EXECUTE FUNCTION public.mark_provider_busy();
 CREATE TRIGGER refuse_wallet_edit BEFORE DELETE OR UPDATE ON public.wallet_entries FOR EACH ROW EXECUTE FUNCTION public.refuse_wallet_edit();
 ALTER TABLE ONLY pgboss.j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca
