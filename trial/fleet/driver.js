@@ -60,8 +60,14 @@ export const createDriver = ({ call, business, profile, paceMs }) => {
 		arrived: request => after(request, "complete"),
 	};
 
+	const acknowledge = async () => {
+		const { items } = await call("GET", "/notifications?unread=true");
+		for (const { id } of items) await call("POST", `/notifications/${id}/ack`);
+	};
+
 	const nextRequest = async () => {
 		if (business.habit === "never answers") return null;
+		await acknowledge();
 		const { items } = await call("GET", "/requests?open=true");
 		const job = items.find(({ status }) => ["accepted", "arrived"].includes(status));
 		busy = Boolean(job);

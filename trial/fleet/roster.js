@@ -16,6 +16,8 @@ const BUSINESSES = [
 
 // The golden angle spreads any number of bearings evenly.
 const BEARING_STEP = 137.5;
+// Due north, the nearest would be hidden behind the pin on the map.
+const FIRST_BEARING = 110;
 
 /** `size` simulated businesses. Past the first dozen come branches of them, which accept. */
 export const rosterOf = size =>
@@ -27,7 +29,7 @@ export const rosterOf = size =>
 			kind,
 			flatTyre,
 			metres: metres + round * 250,
-			bearing: (index * BEARING_STEP) % 360,
+			bearing: (FIRST_BEARING + index * BEARING_STEP) % 360,
 			habit: "accepts",
 			...(round ? {} : special),
 		};
