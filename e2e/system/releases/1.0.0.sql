@@ -598,48 +598,48 @@ ALTER TABLE ONLY public.socket_io_attachments ALTER COLUMN id SET DEFAULT nextva
 COPY pgboss.archive (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy, archived_on) FROM stdin;
 \.
 COPY pgboss.j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
-7c76a2ec-d6f9-463a-b9b1-6fb271deb3c8	text-notification	0	{"id": "1"}	created	1000000000	0	0	f	2027-01-06 06:17:10.802952+00	\N	\N	\N	00:00:20	2027-01-06 06:16:50.802952+00	\N	2037-01-03 06:17:10.802952+00	\N	\N	standard
-a0391992-7568-4ea0-9d15-99695e652a36	text-notification	0	{"id": "3"}	created	1000000000	0	0	f	2027-01-06 06:17:10.877849+00	\N	\N	\N	00:00:20	2027-01-06 06:16:50.877849+00	\N	2037-01-03 06:17:10.877849+00	\N	\N	standard
-7c63636e-7349-4755-a355-779caba172a9	text-notification	0	{"id": "6"}	created	1000000000	0	0	f	2027-01-06 06:17:10.963259+00	\N	\N	\N	00:00:20	2027-01-06 06:16:50.963259+00	\N	2037-01-03 06:17:10.963259+00	\N	\N	standard
-dd48ed3c-79df-4571-9c71-6c8a45073c86	text-notification	0	{"id": "8"}	created	1000000000	0	0	f	2027-01-06 06:17:11.047167+00	\N	\N	\N	00:00:20	2027-01-06 06:16:51.047167+00	\N	2037-01-03 06:17:11.047167+00	\N	\N	standard
-dbf59186-ebcf-40ff-a9f9-49f10610b2e6	text-notification	0	{"id": "10"}	created	1000000000	0	0	f	2027-01-06 06:17:11.1959+00	\N	\N	\N	00:00:20	2027-01-06 06:16:51.1959+00	\N	2037-01-03 06:17:11.1959+00	\N	\N	standard
-705b4fe9-3877-4823-a4c4-bbc952856ab1	text-notification	0	{"id": "12"}	created	1000000000	0	0	f	2027-01-06 06:17:11.274614+00	\N	\N	\N	00:00:20	2027-01-06 06:16:51.274614+00	\N	2037-01-03 06:17:11.274614+00	\N	\N	standard
+2fb6f88e-b224-4e38-9462-6a9a91625a3b	text-notification	0	{"id": "1"}	created	1000000000	0	0	f	2027-01-06 06:20:05.434307+00	\N	\N	\N	00:00:20	2027-01-06 06:19:45.434307+00	\N	2037-01-03 06:20:05.434307+00	\N	\N	standard
+6acb5726-0d79-4e4b-a860-994e0b0a88ad	text-notification	0	{"id": "3"}	created	1000000000	0	0	f	2027-01-06 06:20:05.552049+00	\N	\N	\N	00:00:20	2027-01-06 06:19:45.552049+00	\N	2037-01-03 06:20:05.552049+00	\N	\N	standard
+c8eca95c-e0fa-40a9-9f48-c5330d83a891	text-notification	0	{"id": "6"}	created	1000000000	0	0	f	2027-01-06 06:20:05.766236+00	\N	\N	\N	00:00:20	2027-01-06 06:19:45.766236+00	\N	2037-01-03 06:20:05.766236+00	\N	\N	standard
+1044a4e1-666f-43fe-a0be-d06990b0d663	text-notification	0	{"id": "8"}	created	1000000000	0	0	f	2027-01-06 06:20:05.922935+00	\N	\N	\N	00:00:20	2027-01-06 06:19:45.922935+00	\N	2037-01-03 06:20:05.922935+00	\N	\N	standard
+b3f5c6c6-67f2-4271-8c8b-74a98b68598d	text-notification	0	{"id": "10"}	created	1000000000	0	0	f	2027-01-06 06:20:06.20643+00	\N	\N	\N	00:00:20	2027-01-06 06:19:46.20643+00	\N	2037-01-03 06:20:06.20643+00	\N	\N	standard
+b2b1913d-600c-45f7-91fe-bbeb3cffedfc	text-notification	0	{"id": "12"}	created	1000000000	0	0	f	2027-01-06 06:20:06.29843+00	\N	\N	\N	00:00:20	2027-01-06 06:19:46.29843+00	\N	2037-01-03 06:20:06.29843+00	\N	\N	standard
 \.
 COPY pgboss.j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
-24b4c14b-7275-44f2-bc21-6cc9bc53344f	reconcile-payment	0	{"id": "a60c567bd1636c1bf84e508846f2d5"}	created	1000000000	0	0	f	2027-01-06 06:16:53.758491+00	\N	\N	\N	00:00:20	2027-01-06 06:16:50.758491+00	\N	2037-01-03 06:16:53.758491+00	\N	\N	standard
-6de64ce0-aa60-486b-9b6d-b92e37f7a466	reconcile-payment	0	{"id": "9a5a2f8f3ba756a28370bb73667e91"}	created	1000000000	0	0	f	2027-01-06 06:16:53.93826+00	\N	\N	\N	00:00:20	2027-01-06 06:16:50.93826+00	\N	2037-01-03 06:16:53.93826+00	\N	\N	standard
-ad51ea58-7121-4930-b2e7-f7e2778d3e65	reconcile-payment	0	{"id": "7a417781d388c37cdd16c34f385ba5"}	created	1000000000	0	0	f	2027-01-06 06:16:54.16756+00	\N	\N	\N	00:00:20	2027-01-06 06:16:51.16756+00	\N	2037-01-03 06:16:54.16756+00	\N	\N	standard
+e8fd1211-88d3-4fbf-a52a-9cc9f3ca07e3	reconcile-payment	0	{"id": "dfbbb5ed7cdc0e68ba5fc6839a755d"}	created	1000000000	0	0	f	2027-01-06 06:19:48.290156+00	\N	\N	\N	00:00:20	2027-01-06 06:19:45.290156+00	\N	2037-01-03 06:19:48.290156+00	\N	\N	standard
+a4e3d171-3d5d-49bd-bb57-39bfa1064f2c	reconcile-payment	0	{"id": "b9b7719cfbb9c1a91360c6f3b5d104"}	created	1000000000	0	0	f	2027-01-06 06:19:48.69462+00	\N	\N	\N	00:00:20	2027-01-06 06:19:45.69462+00	\N	2037-01-03 06:19:48.69462+00	\N	\N	standard
+367e9338-9859-4f66-9937-fd50b00b39de	reconcile-payment	0	{"id": "0fcb639d64dee45e873037ed8966ef"}	created	1000000000	0	0	f	2027-01-06 06:19:49.152928+00	\N	\N	\N	00:00:20	2027-01-06 06:19:46.152928+00	\N	2037-01-03 06:19:49.152928+00	\N	\N	standard
 \.
 COPY pgboss.jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784 (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
 \.
 COPY pgboss.jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
-32ce132b-321d-4597-b1e4-f627ee438a0e	request-deadline	0	{"id": "3b5b7c50-ac83-4acc-8288-cf2eb83bc68c"}	created	1000000000	0	0	f	2027-01-06 06:31:50.733291+00	\N	\N	\N	00:00:20	2027-01-06 06:16:50.733291+00	\N	2037-01-03 06:31:50.733291+00	\N	\N	standard
-0af106c8-9c9e-435e-bef3-f9e281def73d	request-deadline	0	{"id": "3b5b7c50-ac83-4acc-8288-cf2eb83bc68c"}	created	1000000000	0	0	f	2027-01-06 06:21:50.802952+00	\N	\N	\N	00:00:20	2027-01-06 06:16:50.802952+00	\N	2037-01-03 06:21:50.802952+00	\N	\N	standard
-36aeb495-8e41-41bb-baa7-9a6a590efce5	request-deadline	0	{"id": "0907643e-6c1c-4fc6-b78e-dc4e88c9941c"}	created	1000000000	0	0	f	2027-01-06 06:31:50.927795+00	\N	\N	\N	00:00:20	2027-01-06 06:16:50.927795+00	\N	2037-01-03 06:31:50.927795+00	\N	\N	standard
-69da643b-15ca-4237-8add-b4b0b2230af4	request-deadline	0	{"id": "0907643e-6c1c-4fc6-b78e-dc4e88c9941c"}	created	1000000000	0	0	f	2027-01-06 06:21:50.963259+00	\N	\N	\N	00:00:20	2027-01-06 06:16:50.963259+00	\N	2037-01-03 06:21:50.963259+00	\N	\N	standard
-76d3a028-c60c-4874-bc47-56d466a6c3a8	request-deadline	0	{"id": "94a53807-fa57-4bcc-870c-9fa97e5421cd"}	created	1000000000	0	0	f	2027-01-06 06:31:51.146611+00	\N	\N	\N	00:00:20	2027-01-06 06:16:51.146611+00	\N	2037-01-03 06:31:51.146611+00	\N	\N	standard
-8fb9d983-c73b-4d85-b179-ad6a709e8a59	request-deadline	0	{"id": "94a53807-fa57-4bcc-870c-9fa97e5421cd"}	created	1000000000	0	0	f	2027-01-06 06:21:51.1959+00	\N	\N	\N	00:00:20	2027-01-06 06:16:51.1959+00	\N	2037-01-03 06:21:51.1959+00	\N	\N	standard
+149a4f5c-f297-4e07-8782-da1fff24bb06	request-deadline	0	{"id": "6525b75c-1be9-4c8d-9843-b71d39fffbcc"}	created	1000000000	0	0	f	2027-01-06 06:34:45.232691+00	\N	\N	\N	00:00:20	2027-01-06 06:19:45.232691+00	\N	2037-01-03 06:34:45.232691+00	\N	\N	standard
+7b05597f-f46a-4ea6-8d79-ae303715e889	request-deadline	0	{"id": "6525b75c-1be9-4c8d-9843-b71d39fffbcc"}	created	1000000000	0	0	f	2027-01-06 06:24:45.434307+00	\N	\N	\N	00:00:20	2027-01-06 06:19:45.434307+00	\N	2037-01-03 06:24:45.434307+00	\N	\N	standard
+dceba9a7-8371-4331-add8-95f73b07a9c2	request-deadline	0	{"id": "03ca6db5-c181-4af3-a8dc-27c242481a44"}	created	1000000000	0	0	f	2027-01-06 06:34:45.668091+00	\N	\N	\N	00:00:20	2027-01-06 06:19:45.668091+00	\N	2037-01-03 06:34:45.668091+00	\N	\N	standard
+8d29faf5-5166-4a1f-a25b-20caaa44e343	request-deadline	0	{"id": "03ca6db5-c181-4af3-a8dc-27c242481a44"}	created	1000000000	0	0	f	2027-01-06 06:24:45.766236+00	\N	\N	\N	00:00:20	2027-01-06 06:19:45.766236+00	\N	2037-01-03 06:24:45.766236+00	\N	\N	standard
+6bd79be5-b6fa-499d-bab7-662b9edf3ca0	request-deadline	0	{"id": "45b9b255-4a3e-4153-ae2b-20f258cdc8da"}	created	1000000000	0	0	f	2027-01-06 06:34:46.126738+00	\N	\N	\N	00:00:20	2027-01-06 06:19:46.126738+00	\N	2037-01-03 06:34:46.126738+00	\N	\N	standard
+c9715df1-24c2-4100-8edb-9ea8ce136a77	request-deadline	0	{"id": "45b9b255-4a3e-4153-ae2b-20f258cdc8da"}	created	1000000000	0	0	f	2027-01-06 06:24:46.20643+00	\N	\N	\N	00:00:20	2027-01-06 06:19:46.20643+00	\N	2037-01-03 06:24:46.20643+00	\N	\N	standard
 \.
 COPY pgboss.queue (name, policy, retry_limit, retry_delay, retry_backoff, expire_seconds, retention_minutes, dead_letter, partition_name, created_on, updated_on) FROM stdin;
-request-deadline	standard	1000000000	0	\N	20	5256000	\N	jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c	2027-01-06 06:16:49.120735+00	2027-01-06 06:16:49.120735+00
-reconcile-payment	standard	1000000000	0	\N	20	5256000	\N	j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c	2027-01-06 06:16:49.120735+00	2027-01-06 06:16:49.120735+00
-settle-refund	standard	1000000000	0	\N	20	5256000	\N	jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784	2027-01-06 06:16:49.120735+00	2027-01-06 06:16:49.120735+00
-text-notification	standard	1000000000	0	\N	20	5256000	\N	j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca	2027-01-06 06:16:49.120735+00	2027-01-06 06:16:49.120735+00
+request-deadline	standard	1000000000	0	\N	20	5256000	\N	jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c	2027-01-06 06:19:40.791256+00	2027-01-06 06:19:40.791256+00
+reconcile-payment	standard	1000000000	0	\N	20	5256000	\N	j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c	2027-01-06 06:19:40.791256+00	2027-01-06 06:19:40.791256+00
+settle-refund	standard	1000000000	0	\N	20	5256000	\N	jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784	2027-01-06 06:19:40.791256+00	2027-01-06 06:19:40.791256+00
+text-notification	standard	1000000000	0	\N	20	5256000	\N	j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca	2027-01-06 06:19:40.791256+00	2027-01-06 06:19:40.791256+00
 \.
 COPY pgboss.schedule (name, cron, timezone, data, options, created_on, updated_on) FROM stdin;
 \.
 COPY pgboss.subscription (event, name, created_on, updated_on) FROM stdin;
 \.
 COPY pgboss.version (version, maintained_on, cron_on, monitored_on) FROM stdin;
-24	\N	\N	\N
+24	2027-01-06 06:19:45.78999+00	\N	\N
 \.
 COPY public.cases (id, request_id, kind, opened_by, reason, note, created_at, closed_at) FROM stdin;
-1	94a53807-fa57-4bcc-870c-9fa97e5421cd	dispute	73cde572-79e1-4a1d-8478-c6065e39cea8	Still waiting	\N	2027-01-06 06:16:51.286101+00	\N
+1	45b9b255-4a3e-4153-ae2b-20f258cdc8da	dispute	f544f97a-991c-4554-a282-32290ddcfe48	Still waiting	\N	2027-01-06 06:19:46.325071+00	\N
 \.
 COPY public.incidents (id, customer_id, vehicle_id, problem_type, note, lat, lng, address, created_at) FROM stdin;
-319324ae-4fdf-4e14-bb14-0a20e0fcdc64	73cde572-79e1-4a1d-8478-c6065e39cea8	ad41f703-e1bb-4037-866a-270e770f45c9	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 06:16:50.724911+00
-9aefc3ca-b2e0-4a02-a5db-7284ff357f20	73cde572-79e1-4a1d-8478-c6065e39cea8	ad41f703-e1bb-4037-866a-270e770f45c9	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 06:16:50.922999+00
-8da8723e-1275-47c4-8cdb-3932b9b3f232	73cde572-79e1-4a1d-8478-c6065e39cea8	ad41f703-e1bb-4037-866a-270e770f45c9	flat_tyre	Northbound, past exit 12 <b>'%' 🚗	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 06:16:51.140803+00
+d085077f-9f9a-4c44-a078-fae199efb7b8	f544f97a-991c-4554-a282-32290ddcfe48	8638fcaf-c77a-4e3a-b66c-b4a0a6b71285	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 06:19:45.216056+00
+37507bfb-268a-4f00-814f-72faa0cd0b66	f544f97a-991c-4554-a282-32290ddcfe48	8638fcaf-c77a-4e3a-b66c-b4a0a6b71285	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 06:19:45.656513+00
+a2abcd27-70d5-4672-b606-0ce26e84a7ae	f544f97a-991c-4554-a282-32290ddcfe48	8638fcaf-c77a-4e3a-b66c-b4a0a6b71285	flat_tyre	Northbound, past exit 12 <b>'%' 🚗	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 06:19:46.111929+00
 \.
 COPY public.migrations (name) FROM stdin;
 001-accounts.sql
@@ -649,92 +649,92 @@ COPY public.migrations (name) FROM stdin;
 005-office.sql
 \.
 COPY public.notifications (id, user_id, kind, request_id, sent_at, read_at, texted_at) FROM stdin;
-1	fda323cf-0a13-4ec1-a14b-6e63cad3459c	new_request	3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	2027-01-06 06:16:50.802952+00	\N	\N
-2	73cde572-79e1-4a1d-8478-c6065e39cea8	received	3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	2027-01-06 06:16:50.868096+00	\N	\N
-3	73cde572-79e1-4a1d-8478-c6065e39cea8	accepted	3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	2027-01-06 06:16:50.877849+00	\N	\N
-4	fda323cf-0a13-4ec1-a14b-6e63cad3459c	arrived	3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	2027-01-06 06:16:50.888075+00	\N	\N
-5	73cde572-79e1-4a1d-8478-c6065e39cea8	completed	3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	2027-01-06 06:16:50.897413+00	\N	\N
-6	fda323cf-0a13-4ec1-a14b-6e63cad3459c	new_request	0907643e-6c1c-4fc6-b78e-dc4e88c9941c	2027-01-06 06:16:50.963259+00	\N	\N
-7	73cde572-79e1-4a1d-8478-c6065e39cea8	received	0907643e-6c1c-4fc6-b78e-dc4e88c9941c	2027-01-06 06:16:51.032516+00	\N	\N
-8	73cde572-79e1-4a1d-8478-c6065e39cea8	refused	0907643e-6c1c-4fc6-b78e-dc4e88c9941c	2027-01-06 06:16:51.047167+00	\N	\N
-9	73cde572-79e1-4a1d-8478-c6065e39cea8	refunded	0907643e-6c1c-4fc6-b78e-dc4e88c9941c	2027-01-06 06:16:51.062518+00	\N	\N
-10	fda323cf-0a13-4ec1-a14b-6e63cad3459c	new_request	94a53807-fa57-4bcc-870c-9fa97e5421cd	2027-01-06 06:16:51.1959+00	\N	\N
-11	73cde572-79e1-4a1d-8478-c6065e39cea8	received	94a53807-fa57-4bcc-870c-9fa97e5421cd	2027-01-06 06:16:51.259536+00	\N	\N
-12	73cde572-79e1-4a1d-8478-c6065e39cea8	accepted	94a53807-fa57-4bcc-870c-9fa97e5421cd	2027-01-06 06:16:51.274614+00	\N	\N
+1	39bffc12-181c-424c-816f-9457207ff18c	new_request	6525b75c-1be9-4c8d-9843-b71d39fffbcc	2027-01-06 06:19:45.434307+00	\N	\N
+2	f544f97a-991c-4554-a282-32290ddcfe48	received	6525b75c-1be9-4c8d-9843-b71d39fffbcc	2027-01-06 06:19:45.515751+00	\N	\N
+3	f544f97a-991c-4554-a282-32290ddcfe48	accepted	6525b75c-1be9-4c8d-9843-b71d39fffbcc	2027-01-06 06:19:45.552049+00	\N	\N
+4	39bffc12-181c-424c-816f-9457207ff18c	arrived	6525b75c-1be9-4c8d-9843-b71d39fffbcc	2027-01-06 06:19:45.610245+00	\N	\N
+5	f544f97a-991c-4554-a282-32290ddcfe48	completed	6525b75c-1be9-4c8d-9843-b71d39fffbcc	2027-01-06 06:19:45.619449+00	\N	\N
+6	39bffc12-181c-424c-816f-9457207ff18c	new_request	03ca6db5-c181-4af3-a8dc-27c242481a44	2027-01-06 06:19:45.766236+00	\N	\N
+7	f544f97a-991c-4554-a282-32290ddcfe48	received	03ca6db5-c181-4af3-a8dc-27c242481a44	2027-01-06 06:19:45.867796+00	\N	\N
+8	f544f97a-991c-4554-a282-32290ddcfe48	refused	03ca6db5-c181-4af3-a8dc-27c242481a44	2027-01-06 06:19:45.922935+00	\N	\N
+9	f544f97a-991c-4554-a282-32290ddcfe48	refunded	03ca6db5-c181-4af3-a8dc-27c242481a44	2027-01-06 06:19:45.987601+00	\N	\N
+10	39bffc12-181c-424c-816f-9457207ff18c	new_request	45b9b255-4a3e-4153-ae2b-20f258cdc8da	2027-01-06 06:19:46.20643+00	\N	\N
+11	f544f97a-991c-4554-a282-32290ddcfe48	received	45b9b255-4a3e-4153-ae2b-20f258cdc8da	2027-01-06 06:19:46.280902+00	\N	\N
+12	f544f97a-991c-4554-a282-32290ddcfe48	accepted	45b9b255-4a3e-4153-ae2b-20f258cdc8da	2027-01-06 06:19:46.29843+00	\N	\N
 \.
 COPY public.operator_actions (id, operator_id, action, provider_id, request_id, reason, created_at) FROM stdin;
-1	5827d62a-ed2d-47a0-8ba9-44fe39d42e97	approve	fda323cf-0a13-4ec1-a14b-6e63cad3459c	\N	\N	2027-01-06 06:16:50.672221+00
+1	f10b4e98-4533-4799-a659-aeac007168e7	approve	39bffc12-181c-424c-816f-9457207ff18c	\N	\N	2027-01-06 06:19:45.089257+00
 \.
 COPY public.payments (id, request_id, state, amount, currency, card_ref, remember_card, checkout_url, error, created_at, submitted_at) FROM stdin;
-a60c567bd1636c1bf84e508846f2d5	3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	succeeded	10000	USD	\N	f	http://127.0.0.1:37003/trial/checkout/payment_link/roadside_trial/a60c567bd1636c1bf84e508846f2d5	\N	2027-01-06 06:16:50.759+00	2027-01-06 06:16:50.759+00
-9a5a2f8f3ba756a28370bb73667e91	0907643e-6c1c-4fc6-b78e-dc4e88c9941c	succeeded	10000	USD	\N	f	http://127.0.0.1:37003/trial/checkout/payment_link/roadside_trial/9a5a2f8f3ba756a28370bb73667e91	\N	2027-01-06 06:16:50.938+00	2027-01-06 06:16:50.938+00
-7a417781d388c37cdd16c34f385ba5	94a53807-fa57-4bcc-870c-9fa97e5421cd	succeeded	10000	USD	\N	f	http://127.0.0.1:37003/trial/checkout/payment_link/roadside_trial/7a417781d388c37cdd16c34f385ba5	\N	2027-01-06 06:16:51.168+00	2027-01-06 06:16:51.168+00
+dfbbb5ed7cdc0e68ba5fc6839a755d	6525b75c-1be9-4c8d-9843-b71d39fffbcc	succeeded	10000	USD	\N	f	http://127.0.0.1:34731/trial/checkout/payment_link/roadside_trial/dfbbb5ed7cdc0e68ba5fc6839a755d	\N	2027-01-06 06:19:45.291+00	2027-01-06 06:19:45.291+00
+b9b7719cfbb9c1a91360c6f3b5d104	03ca6db5-c181-4af3-a8dc-27c242481a44	succeeded	10000	USD	\N	f	http://127.0.0.1:34731/trial/checkout/payment_link/roadside_trial/b9b7719cfbb9c1a91360c6f3b5d104	\N	2027-01-06 06:19:45.695+00	2027-01-06 06:19:45.695+00
+0fcb639d64dee45e873037ed8966ef	45b9b255-4a3e-4153-ae2b-20f258cdc8da	succeeded	10000	USD	\N	f	http://127.0.0.1:34731/trial/checkout/payment_link/roadside_trial/0fcb639d64dee45e873037ed8966ef	\N	2027-01-06 06:19:46.153+00	2027-01-06 06:19:46.153+00
 \.
 COPY public.phone_codes (id, phone, purpose, code_hash, account, tries, anonymous_tries, sent_at) FROM stdin;
 \.
 COPY public.price_items (provider_id, problem_type, amount, currency) FROM stdin;
-fda323cf-0a13-4ec1-a14b-6e63cad3459c	flat_tyre	10000	USD
+39bffc12-181c-424c-816f-9457207ff18c	flat_tyre	10000	USD
 \.
 COPY public.provider_positions (provider_id, seen_at, lat, lng, point, listed, vehicle_types, prices, currency, business_name, kind, rating_avg, rating_count) FROM stdin;
-fda323cf-0a13-4ec1-a14b-6e63cad3459c	2027-01-06 06:16:50.687357+00	45.0703	7.6869	(0.6998922568247805, 0.0944662035014895, 0.7079738450202314)	f	{car,motorcycle}	{"flat_tyre": 10000}	USD	Ridge Road Towing	both	4	1
+39bffc12-181c-424c-816f-9457207ff18c	2027-01-06 06:19:45.188364+00	45.0703	7.6869	(0.6998922568247805, 0.0944662035014895, 0.7079738450202314)	f	{car,motorcycle}	{"flat_tyre": 10000}	USD	Ridge Road Towing	both	4	1
 \.
 COPY public.provider_profiles (user_id, business_name, kind, vehicle_types, base_lat, base_lng, status, status_reason, available, busy, rating_sum, rating_count, created_at) FROM stdin;
-fda323cf-0a13-4ec1-a14b-6e63cad3459c	Ridge Road Towing	both	{car,motorcycle}	45.0703	7.6869	approved	\N	t	t	4	1	2027-01-06 06:16:50.576601+00
+39bffc12-181c-424c-816f-9457207ff18c	Ridge Road Towing	both	{car,motorcycle}	45.0703	7.6869	approved	\N	t	t	4	1	2027-01-06 06:19:44.840588+00
 \.
 COPY public.rate_limits (key, points, expire) FROM stdin;
-codesByPhoneAndAddress:+12025550101 127.0.0.1	1	1799219810315
-codesByPhone:+12025550101	1	1799219810316
-codesByPhoneAndAddress:+12025550102 127.0.0.1	1	1799219810467
-codesByPhone:+12025550102	1	1799219810467
-codesByAddress:127.0.0.1	2	1799219810316
-accountCallsByAddress:127.0.0.1	5	1799216510298
-signInsByPhone:+12025550103	1	1799219810600
-writesByUser:73cde572-79e1-4a1d-8478-c6065e39cea8	7	1799216270447
-paymentsByUser:73cde572-79e1-4a1d-8478-c6065e39cea8	3	1799216270757
-reportsByUser:73cde572-79e1-4a1d-8478-c6065e39cea8	1	1799219811285
+codesByPhoneAndAddress:+12025550101 127.0.0.1	1	1799219984121
+codesByPhone:+12025550101	1	1799219984131
+codesByPhoneAndAddress:+12025550102 127.0.0.1	1	1799219984505
+codesByPhone:+12025550102	1	1799219984512
+codesByAddress:127.0.0.1	2	1799219984131
+accountCallsByAddress:127.0.0.1	5	1799216684081
+signInsByPhone:+12025550103	1	1799219984889
+writesByUser:f544f97a-991c-4554-a282-32290ddcfe48	7	1799216444470
+paymentsByUser:f544f97a-991c-4554-a282-32290ddcfe48	3	1799216445288
+reportsByUser:f544f97a-991c-4554-a282-32290ddcfe48	1	1799219986323
 \.
 COPY public.ratings (request_id, stars, comment, created_at) FROM stdin;
-3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	4	Quick	2027-01-06 06:16:50.908254+00
+6525b75c-1be9-4c8d-9843-b71d39fffbcc	4	Quick	2027-01-06 06:19:45.632929+00
 \.
 COPY public.refunds (payment_id, request_id, service_id, state, failures, error, created_at, settled_at) FROM stdin;
-9a5a2f8f3ba756a28370bb73667e91	0907643e-6c1c-4fc6-b78e-dc4e88c9941c	581061a8ccb01f725e77444cf194e7	succeeded	0	\N	2027-01-06 06:16:51.047167+00	2027-01-06 06:16:51.064+00
+b9b7719cfbb9c1a91360c6f3b5d104	03ca6db5-c181-4af3-a8dc-27c242481a44	b3c98c3bc83c32686e06374ed033a7	succeeded	0	\N	2027-01-06 06:19:45.922935+00	2027-01-06 06:19:45.99+00
 \.
 COPY public.request_moves (request_id, status, serial, actor, actor_id, created_at) FROM stdin;
-3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	paid	1	system	\N	2027-01-06 06:16:50.803+00
-3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	received	2	provider	fda323cf-0a13-4ec1-a14b-6e63cad3459c	2027-01-06 06:16:50.868+00
-3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	accepted	3	provider	fda323cf-0a13-4ec1-a14b-6e63cad3459c	2027-01-06 06:16:50.878+00
-3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	arrived	4	customer	73cde572-79e1-4a1d-8478-c6065e39cea8	2027-01-06 06:16:50.888+00
-3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	completed	5	provider	fda323cf-0a13-4ec1-a14b-6e63cad3459c	2027-01-06 06:16:50.897+00
-0907643e-6c1c-4fc6-b78e-dc4e88c9941c	paid	6	system	\N	2027-01-06 06:16:50.964+00
-0907643e-6c1c-4fc6-b78e-dc4e88c9941c	received	7	provider	fda323cf-0a13-4ec1-a14b-6e63cad3459c	2027-01-06 06:16:51.033+00
-0907643e-6c1c-4fc6-b78e-dc4e88c9941c	refused	8	provider	fda323cf-0a13-4ec1-a14b-6e63cad3459c	2027-01-06 06:16:51.047+00
-0907643e-6c1c-4fc6-b78e-dc4e88c9941c	refunded	9	system	\N	2027-01-06 06:16:51.064+00
-94a53807-fa57-4bcc-870c-9fa97e5421cd	paid	10	system	\N	2027-01-06 06:16:51.196+00
-94a53807-fa57-4bcc-870c-9fa97e5421cd	received	11	provider	fda323cf-0a13-4ec1-a14b-6e63cad3459c	2027-01-06 06:16:51.259+00
-94a53807-fa57-4bcc-870c-9fa97e5421cd	accepted	12	provider	fda323cf-0a13-4ec1-a14b-6e63cad3459c	2027-01-06 06:16:51.274+00
+6525b75c-1be9-4c8d-9843-b71d39fffbcc	paid	1	system	\N	2027-01-06 06:19:45.434+00
+6525b75c-1be9-4c8d-9843-b71d39fffbcc	received	2	provider	39bffc12-181c-424c-816f-9457207ff18c	2027-01-06 06:19:45.518+00
+6525b75c-1be9-4c8d-9843-b71d39fffbcc	accepted	3	provider	39bffc12-181c-424c-816f-9457207ff18c	2027-01-06 06:19:45.552+00
+6525b75c-1be9-4c8d-9843-b71d39fffbcc	arrived	4	customer	f544f97a-991c-4554-a282-32290ddcfe48	2027-01-06 06:19:45.61+00
+6525b75c-1be9-4c8d-9843-b71d39fffbcc	completed	5	provider	39bffc12-181c-424c-816f-9457207ff18c	2027-01-06 06:19:45.619+00
+03ca6db5-c181-4af3-a8dc-27c242481a44	paid	6	system	\N	2027-01-06 06:19:45.773+00
+03ca6db5-c181-4af3-a8dc-27c242481a44	received	7	provider	39bffc12-181c-424c-816f-9457207ff18c	2027-01-06 06:19:45.871+00
+03ca6db5-c181-4af3-a8dc-27c242481a44	refused	8	provider	39bffc12-181c-424c-816f-9457207ff18c	2027-01-06 06:19:45.934+00
+03ca6db5-c181-4af3-a8dc-27c242481a44	refunded	9	system	\N	2027-01-06 06:19:45.99+00
+45b9b255-4a3e-4153-ae2b-20f258cdc8da	paid	10	system	\N	2027-01-06 06:19:46.208+00
+45b9b255-4a3e-4153-ae2b-20f258cdc8da	received	11	provider	39bffc12-181c-424c-816f-9457207ff18c	2027-01-06 06:19:46.281+00
+45b9b255-4a3e-4153-ae2b-20f258cdc8da	accepted	12	provider	39bffc12-181c-424c-816f-9457207ff18c	2027-01-06 06:19:46.298+00
 \.
 COPY public.service_requests (id, serial, incident_id, customer_id, provider_id, price, commission, provider_net, currency, vehicle, status, payment_ref, refusal_reason, cancel_reason, answer_by, created_at, paid_at, received_at, accepted_at, refused_at, expired_at, arrived_at, completed_at, cancelled_at, refunded_at) FROM stdin;
-3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	1	319324ae-4fdf-4e14-bb14-0a20e0fcdc64	73cde572-79e1-4a1d-8478-c6065e39cea8	fda323cf-0a13-4ec1-a14b-6e63cad3459c	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	completed	a60c567bd1636c1bf84e508846f2d5	\N	\N	2027-01-06 06:21:50.803+00	2027-01-06 06:16:50.733291+00	2027-01-06 06:16:50.803+00	2027-01-06 06:16:50.868+00	2027-01-06 06:16:50.878+00	\N	\N	2027-01-06 06:16:50.888+00	2027-01-06 06:16:50.897+00	\N	\N
-0907643e-6c1c-4fc6-b78e-dc4e88c9941c	2	9aefc3ca-b2e0-4a02-a5db-7284ff357f20	73cde572-79e1-4a1d-8478-c6065e39cea8	fda323cf-0a13-4ec1-a14b-6e63cad3459c	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	refunded	9a5a2f8f3ba756a28370bb73667e91	too_far	\N	2027-01-06 06:21:50.964+00	2027-01-06 06:16:50.927795+00	2027-01-06 06:16:50.964+00	2027-01-06 06:16:51.033+00	\N	2027-01-06 06:16:51.047+00	\N	\N	\N	\N	2027-01-06 06:16:51.064+00
-94a53807-fa57-4bcc-870c-9fa97e5421cd	3	8da8723e-1275-47c4-8cdb-3932b9b3f232	73cde572-79e1-4a1d-8478-c6065e39cea8	fda323cf-0a13-4ec1-a14b-6e63cad3459c	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	accepted	7a417781d388c37cdd16c34f385ba5	\N	\N	2027-01-06 06:21:51.196+00	2027-01-06 06:16:51.146611+00	2027-01-06 06:16:51.196+00	2027-01-06 06:16:51.259+00	2027-01-06 06:16:51.274+00	\N	\N	\N	\N	\N	\N
+6525b75c-1be9-4c8d-9843-b71d39fffbcc	1	d085077f-9f9a-4c44-a078-fae199efb7b8	f544f97a-991c-4554-a282-32290ddcfe48	39bffc12-181c-424c-816f-9457207ff18c	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	completed	dfbbb5ed7cdc0e68ba5fc6839a755d	\N	\N	2027-01-06 06:24:45.434+00	2027-01-06 06:19:45.232691+00	2027-01-06 06:19:45.434+00	2027-01-06 06:19:45.518+00	2027-01-06 06:19:45.552+00	\N	\N	2027-01-06 06:19:45.61+00	2027-01-06 06:19:45.619+00	\N	\N
+03ca6db5-c181-4af3-a8dc-27c242481a44	2	37507bfb-268a-4f00-814f-72faa0cd0b66	f544f97a-991c-4554-a282-32290ddcfe48	39bffc12-181c-424c-816f-9457207ff18c	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	refunded	b9b7719cfbb9c1a91360c6f3b5d104	too_far	\N	2027-01-06 06:24:45.773+00	2027-01-06 06:19:45.668091+00	2027-01-06 06:19:45.773+00	2027-01-06 06:19:45.871+00	\N	2027-01-06 06:19:45.934+00	\N	\N	\N	\N	2027-01-06 06:19:45.99+00
+45b9b255-4a3e-4153-ae2b-20f258cdc8da	3	a2abcd27-70d5-4672-b606-0ce26e84a7ae	f544f97a-991c-4554-a282-32290ddcfe48	39bffc12-181c-424c-816f-9457207ff18c	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	accepted	0fcb639d64dee45e873037ed8966ef	\N	\N	2027-01-06 06:24:46.208+00	2027-01-06 06:19:46.126738+00	2027-01-06 06:19:46.208+00	2027-01-06 06:19:46.281+00	2027-01-06 06:19:46.298+00	\N	\N	\N	\N	\N	\N
 \.
 COPY public.sessions (id, user_id, push_endpoint, expires_at) FROM stdin;
-de786cb4-b884-41df-bd08-fd649f545af5	73cde572-79e1-4a1d-8478-c6065e39cea8	\N	2029-01-05 06:16:50.429576+00
-3129f9b3-d400-41d9-b358-1d4ae294085b	fda323cf-0a13-4ec1-a14b-6e63cad3459c	\N	2029-01-05 06:16:50.561838+00
-6f69a6df-0801-4a7a-b9fc-67f2eb228677	5827d62a-ed2d-47a0-8ba9-44fe39d42e97	\N	2027-01-07 06:16:50.665415+00
+164da508-d14f-4671-acd1-348abd74695f	f544f97a-991c-4554-a282-32290ddcfe48	\N	2029-01-05 06:19:44.40513+00
+2a62eb50-8ac2-437c-af2f-bb0fcc939fbc	39bffc12-181c-424c-816f-9457207ff18c	\N	2029-01-05 06:19:44.792872+00
+0b9f97c2-da8b-4672-a501-9b1e202668ab	f10b4e98-4533-4799-a659-aeac007168e7	\N	2027-01-07 06:19:45.074566+00
 \.
 COPY public.socket_io_attachments (id, created_at, payload) FROM stdin;
 \.
 COPY public.users (id, auth_id, role, full_name, phone, password_hash, push_endpoint, card_ref, card_last4, created_at) FROM stdin;
-5827d62a-ed2d-47a0-8ba9-44fe39d42e97	f44b592c-dead-4ca3-83fc-9165f1a7fa1a	operator	Test Operator	+12025550103	$2b$10$EuEap.TlEdpKzB6.AMqIdeUx91hPdoAlEm7Sbv1YamLhNK4.NjAdy	\N	\N	\N	2027-01-06 06:16:50.266734+00
-73cde572-79e1-4a1d-8478-c6065e39cea8	549cc23a-09d7-4790-b2bf-bf82e15e09f6	customer	Test customer	+12025550101	$2b$10$Lx6d5GCmLVsmV0n6TPFZU.0XDlcsMkg4EusqPC.SOBfNuAIR9ZpgO	\N	\N	\N	2027-01-06 06:16:50.429576+00
-fda323cf-0a13-4ec1-a14b-6e63cad3459c	c355795b-aeee-4c65-a9d8-647e942252c1	provider	Test provider	+12025550102	$2b$10$n3lrm0b0pmhPA9g6MwhDfuinDbgHOdYjoawrF2vT5zA1m/TSgLsni	\N	\N	\N	2027-01-06 06:16:50.561838+00
+f10b4e98-4533-4799-a659-aeac007168e7	16088e42-87c3-4cbc-8f4d-42de52a4fc6d	operator	Test Operator	+12025550103	$2b$10$Dr8u.RBQYD5R6wZil8KZTeoDTo6qNGnuYYEdkDsR7QYTmSQXkbbJ2	\N	\N	\N	2027-01-06 06:19:44.007827+00
+f544f97a-991c-4554-a282-32290ddcfe48	74c34dbb-1254-47ec-b2dc-5a901cffdaad	customer	Test customer	+12025550101	$2b$10$TbT9uKq7EsGrzEVEuhz5eeP14lsbEUwG3fx3i/x7pFWCvu3ICsRKG	\N	\N	\N	2027-01-06 06:19:44.40513+00
+39bffc12-181c-424c-816f-9457207ff18c	fc72e803-fb79-4703-a9c2-0beeaab1185f	provider	Test provider	+12025550102	$2b$10$WSWTnbsmf9hVD39T6sKLe.w/mbsvWPtk2sswhhRahv7sRCBWCLSte	\N	\N	\N	2027-01-06 06:19:44.792872+00
 \.
 COPY public.vehicles (id, owner_id, type, make, model, plate, colour, year, created_at, deleted_at) FROM stdin;
-ad41f703-e1bb-4037-866a-270e770f45c9	73cde572-79e1-4a1d-8478-c6065e39cea8	car	Skoda	Octavia	AB-123	Green	\N	2027-01-06 06:16:50.454781+00	\N
+8638fcaf-c77a-4e3a-b66c-b4a0a6b71285	f544f97a-991c-4554-a282-32290ddcfe48	car	Skoda	Octavia	AB-123	Green	\N	2027-01-06 06:19:44.481684+00	\N
 \.
 COPY public.wallet_entries (id, provider_id, request_id, kind, amount, created_at) FROM stdin;
-1	fda323cf-0a13-4ec1-a14b-6e63cad3459c	3b5b7c50-ac83-4acc-8288-cf2eb83bc68c	earning	9000	2027-01-06 06:16:50.897413+00
+1	39bffc12-181c-424c-816f-9457207ff18c	6525b75c-1be9-4c8d-9843-b71d39fffbcc	earning	9000	2027-01-06 06:19:45.619449+00
 \.
 SELECT pg_catalog.setval('public.cases_id_seq', 1, true);
 SELECT pg_catalog.setval('public.notifications_id_seq', 12, true);
