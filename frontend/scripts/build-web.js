@@ -11,6 +11,11 @@ execFileSync(
 	{
 		cwd: project,
 		stdio: "inherit",
-		env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+		env: {
+			...process.env,
+			WEB_BASE_PATH: "/app",
+			EXPO_OFFLINE: "1",
+			EXPO_NO_TELEMETRY: "1",
+		},
 	},
 );
