@@ -9,14 +9,14 @@ import { workQueue } from "./queue.js";
 import { repeat } from "./repeat.js";
 
 // These mostly wait on the payment service, and slow ones must not keep a new one waiting.
-const REFUNDS_AT_ONCE = 500;
+const PAYMENT_JOBS_AT_ONCE = 500;
 
 /** Gives the function that stops them, once the work in hand is done. */
 export const startWorkers = () => {
 	const workers = [
 		workQueue(QUEUES.deadline, enforceDeadline),
-		workQueue(QUEUES.payment, reconcilePayment),
-		workQueue(QUEUES.refund, settleRefund, REFUNDS_AT_ONCE),
+		workQueue(QUEUES.payment, reconcilePayment, PAYMENT_JOBS_AT_ONCE),
+		workQueue(QUEUES.refund, settleRefund, PAYMENT_JOBS_AT_ONCE),
 		workQueue(QUEUES.text, textIfUnheard),
 		repeat("the catch-up prompt", 3000, promptCatchUp),
 		repeat("the socket check", 15_000, disconnectEndedSessions),
