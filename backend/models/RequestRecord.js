@@ -18,15 +18,17 @@ const MATCHES = [
 
 /** Detail rows, newest first. `match` is `{ plate, phone }`, of which either may fit. */
 export const findRequests = ({ status, match, cursor = NEWEST }) => {
-	const page = condition =>
-		`(SELECT * FROM service_requests
-		WHERE serial < $1 AND ${status ? statusIn([status]) : "true"} AND ${condition} ${NEWEST_PAGE})`;
-	if (!match) return sql(withDetails(page("true")), [cursor]);
-	return sql(withDetails(`${MATCHES.map(page).join(" UNION ")} ${NEWEST_PAGE}`), [
-		cursor,
-		match.plate,
-		match.phone,
-	]);
+	const page = (columns, condition) =>
+		`SELECT ${columns} FROM service_requests
+		WHERE serial < $1 AND ${status ? statusIn([status]) : "true"} AND ${condition} ${NEWEST_PAGE}`;
+	if (!match) return sql(withDetails(page("*", "true")), [cursor]);
+
+	const serials = MATCHES.map(condition => `(${page("serial", condition)})`);
+	return sql(
+		withDetails(`SELECT * FROM service_requests
+			WHERE serial = ANY (ARRAY(${serials.join(" UNION ")} ${NEWEST_PAGE}))`),
+		[cursor, match.plate, match.phone],
+	);
 };
 
 export const readDetails = ids =>

@@ -9,6 +9,7 @@ import { findRequests, readDetails, readHistory } from "../models/RequestRecord.
 import { User } from "../models/User.js";
 import { sumWallet } from "../models/WalletEntry.js";
 import { toPage } from "../models/paging.js";
+import { describePlace } from "./places.js";
 import { readProfile } from "./providers.js";
 import { presentRequest } from "./requestView.js";
 import { readWallet } from "./wallet.js";
@@ -30,6 +31,7 @@ export const readProviderRecord = async id => {
 	return {
 		id,
 		...profile,
+		baseAddress: describePlace({ lat: profile.baseLat, lng: profile.baseLng }),
 		fullName,
 		phone,
 		balance: await sumWallet(id),

@@ -1,25 +1,22 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { afterEach, test } from "node:test";
+import { test } from "node:test";
 import { LIMITS } from "#rules";
 import { checkOut } from "../../e2e/support/client.js";
 import { sql } from "../config/database.js";
 import { openCase } from "../models/Case.js";
 import { keepHouse } from "../services/housekeeping.js";
-import { assertRefused, startTestServer } from "./support/server.js";
+import { startMoneyServer, toldOf } from "./support/money.js";
+import { assertRefused } from "./support/server.js";
 
-const app = await startTestServer();
+const app = await startMoneyServer();
 const operator = await app.operator();
-
-afterEach(() => app.payments.setFaults({}));
 
 const jobAt = async status => {
 	const [customer, provider] = [await app.customer(), await app.provider()];
 	const { id } = await (status === "awaiting_payment"
 		? app.book(customer, provider)
 		: app.requestAt(status, customer, provider));
-	const kindsFor = async person =>
-		(await person.get("/notifications")).items.map(({ kind }) => kind);
 	return {
 		id,
 		customer,
@@ -36,14 +33,10 @@ const jobAt = async status => {
 		told: kind =>
 			Promise.all(
 				[customer, provider].map(
-					async person => (await kindsFor(person)).filter(sent => sent === kind).length,
+					async person =>
+						(await toldOf(person, { id })).filter(sent => sent === kind).length,
 				),
 			),
-		money: () =>
-			app.payments
-				.ledger()
-				.filter(({ requestId }) => requestId === id)
-				.map(({ charged, refunded }) => [charged, refunded]),
 	};
 };
 
@@ -74,7 +67,7 @@ test("cancelling an accepted job refunds it once and closes its cases", async ()
 		[request.cancelReason, request.case.note],
 		["operator", "Agreed by phone"],
 	);
-	assert.deepEqual(job.money(), [[10_000, 10_000]]);
+	assert.deepEqual(app.moneyOf(job), [10_000, 10_000]);
 	assert.deepEqual(await job.queued(), []);
 	assert.deepEqual(await job.told("cancelled"), [1, 1]);
 	assert.deepEqual([actions.length, moves.at(-2).actorName], [1, "Test Operator"]);
@@ -90,7 +83,7 @@ test("money that lands after an operator's cancel goes back unannounced", async 
 	await checkOut(checkoutUrl);
 
 	await app.until(job.customer, job, "refunded");
-	assert.deepEqual(job.money(), [[10_000, 10_000]]);
+	assert.deepEqual(app.moneyOf(job), [10_000, 10_000]);
 	assert.deepEqual((await job.provider.get("/notifications")).items, []);
 });
 
@@ -126,7 +119,7 @@ test("a completed job's earning is reversed only once its refund is confirmed", 
 	await app.until(job.customer, job, "refunded");
 	assert.equal((await job.act("refund")).actions.length, 1);
 	assert.equal(await total(), 0);
-	assert.deepEqual(job.money(), [[10_000, 10_000]]);
+	assert.deepEqual(app.moneyOf(job), [10_000, 10_000]);
 	assert.deepEqual(await job.told("refunded"), [1, 1]);
 });
 
