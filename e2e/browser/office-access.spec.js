@@ -51,8 +51,8 @@ test("signing out ends the token, in every tab", async ({ page, context, request
 	await openOffice(page);
 	const headers = { Authorization: `Bearer ${await savedToken(page)}` };
 	const other = await context.newPage();
-	await other.goto("/office/requests");
-	await expect(heading(other, "Requests")).toBeVisible();
+	await other.goto("/office");
+	await expect(heading(other, "Cases")).toBeVisible();
 
 	await button(page, "Sign out").click();
 	for (const tab of [page, other]) await expect(heading(tab, "Sign in")).toBeVisible();

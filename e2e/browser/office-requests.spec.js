@@ -63,7 +63,7 @@ test("a disputed job is refunded, and its history tells all", async ({
 	page,
 	scenes,
 }) => {
-	const fullName = "Test <b>O'Customer</b> 🚗";
+	const fullName = "Test <b>O'Customer</b> {{role}} 🚗";
 	const note = "<img src=x onerror=alert(1)> 100% past exit 12";
 	const job = await newJob(scenes, "completed", { fullName, note });
 	await job.customer.post(`${job.path}/report`, { reason: "The wheel came loose" });
@@ -85,7 +85,7 @@ test("a disputed job is refunded, and its history tells all", async ({
 		/^Paid.*Automatic/,
 		/^Received.*Test provider/,
 		/^Accepted.*Test provider/,
-		/^Arrived.*O'Customer/,
+		/^Arrived.*O'Customer.*\{\{role\}\} 🚗 \(customer\)/,
 		/^Completed.*Test provider/,
 		/^Case opened: Dispute.*The wheel came loose/,
 		/^Refund ordered.*Test Operator.*The work was unsafe/,

@@ -10,7 +10,7 @@ import { Chip } from "./Chip.jsx";
 export const CaseCard = ({ entry, title, action, children }) => {
 	const { id, kind, openedBy, reason, createdAt } = entry;
 	const opener = openedBy
-		? t("cases.openedBy", { role: openedBy.role })
+		? t("cases.openedBy", { role: t(`role.${openedBy.role}`) })
 		: t("cases.openedByServer");
 	return (
 		<article className={styles.card}>

@@ -1,12 +1,14 @@
 import { useEffect, useRef } from "react";
 import styles from "../css/Page.module.css";
+import { useFilters } from "../hooks/useFilters.js";
 import { t } from "../locales/index.js";
 import { ButtonRow } from "./Button.jsx";
 
-/** Its heading takes the focus when it opens, as a loaded page's start would. */
+/** Its heading takes the focus when it opens or a list turns its page, as a loaded page's start would. */
 export const Page = ({ title, chip, hint, actions, children }) => {
 	const heading = useRef();
-	useEffect(() => heading.current.focus({ preventScroll: true }), []);
+	const { cursor } = useFilters().filters;
+	useEffect(() => heading.current.focus({ preventScroll: true }), [cursor]);
 	return (
 		<>
 			<title>{t("app.pageTitle", { title })}</title>

@@ -1,6 +1,6 @@
 import { IoPersonOutline } from "react-icons/io5";
 import styles from "../css/Timeline.module.css";
-import { formatInstant, joinParts } from "../locales/format.js";
+import { formatActor, formatInstant, joinParts } from "../locales/format.js";
 import { t } from "../locales/index.js";
 import { Detail, Quote } from "./Card.jsx";
 
@@ -9,7 +9,7 @@ export const actionEvent = ({ action, operatorName, reason, createdAt }) => ({
 	icon: IoPersonOutline,
 	tone: "blue",
 	title: t(`actions.${action}.done`),
-	by: t("request.actor", { name: operatorName, role: "operator" }),
+	by: formatActor(operatorName, "operator"),
 	words: reason,
 	at: createdAt,
 });

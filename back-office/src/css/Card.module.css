@@ -44,21 +44,21 @@
 	display: block;
 	color: var(--muted);
 	font-size: 0.8125rem;
+	font-weight: 400;
 
 	a {
 		display: inline-block;
 		padding-block: 3px;
 		color: inherit;
-		font-weight: 400;
+		font-weight: inherit;
 	}
 }
 
 .quote {
 	width: fit-content;
 	padding: 8px 14px;
-	border: 1px solid var(--border);
-	border-radius: 14px;
-	background: var(--input);
+	border-radius: 4px 14px 14px;
+	background: color-mix(in srgb, var(--well) 60%, transparent);
 	white-space: pre-line;
 }
 

@@ -30,6 +30,16 @@
 	}
 }
 
+/* The browser's own arrow cannot be moved clear of the rounded corner. */
+select.control {
+	appearance: none;
+	padding-inline-end: 36px;
+	background:
+		conic-gradient(from -45deg at bottom, var(--muted) 90deg, transparent 0) right 16px
+			center / 10px 5px no-repeat,
+		var(--input);
+}
+
 .help {
 	color: var(--muted);
 	font-size: 0.8125rem;

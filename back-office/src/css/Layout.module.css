@@ -108,8 +108,11 @@
 
 		a {
 			flex: 1;
-			gap: 6px;
-			padding: 0 4px;
+			padding: 0;
+		}
+
+		svg {
+			display: none;
 		}
 	}
 

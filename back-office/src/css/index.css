@@ -63,10 +63,6 @@
 	margin: 0;
 }
 
-html {
-	scrollbar-gutter: stable;
-}
-
 body {
 	background: var(--page);
 	color: var(--text);

@@ -27,5 +27,9 @@ export const formatRequestName = ({ incident, vehicle }) =>
 export const formatRefusal = reason =>
 	[...REFUSAL_REASONS, "suspended"].includes(reason) ? t(`refusal.${reason}`) : reason;
 
+/** Who did something. With no name, it was the server. */
+export const formatActor = (name, role) =>
+	name ? `${name} (${t(`role.${role}`)})` : t("request.automatic");
+
 /** The parts that are there, on one line. */
 export const joinParts = (...parts) => parts.filter(Boolean).join(" · ");

@@ -10,7 +10,7 @@ export const signIn = async credentials => {
 	const { token, user } = await post("/auth/sign-in", credentials);
 	if (user.role !== "operator") {
 		await endToken(token);
-		throw new Error(t("signIn.wrongRole", { role: user.role }));
+		throw new Error(t("signIn.wrongRole", { role: t(`role.${user.role}`) }));
 	}
 	saveSession({ token, fullName: user.fullName });
 };

@@ -21,7 +21,7 @@ export const callApi = async (request, token = readSession().token) => {
 		return data;
 	} catch (error) {
 		const failure = toFailure(error);
-		if (failure.status === 401 && token === readSession().token)
+		if (failure.status === 401 && token && token === readSession().token)
 			saveSession({ ended: true });
 		throw failure;
 	}

@@ -1,4 +1,4 @@
-import { Card, Facts, Figure } from "../../components/Card.jsx";
+import { Card, Detail, Facts, Figure } from "../../components/Card.jsx";
 import { Contact } from "../../components/Contact.jsx";
 import {
 	formatMoney,
@@ -23,7 +23,12 @@ export const ProviderFacts = ({ provider }) => {
 						[t("provider.vehicles")]: joinParts(
 							...vehicleTypes.map(type => t(`vehicleType.${type}`)),
 						),
-						[t("provider.base")]: formatPoint(provider.baseLat, provider.baseLng),
+						[t("provider.base")]: (
+							<>
+								{provider.baseAddress}
+								<Detail>{formatPoint(provider.baseLat, provider.baseLng)}</Detail>
+							</>
+						),
 						[t("provider.rating")]: formatRating(provider),
 						[t("provider.inSearch")]: t(
 							hiddenBecause ? `provider.hidden.${hiddenBecause}` : "provider.listed",

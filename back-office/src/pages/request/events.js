@@ -1,10 +1,7 @@
 import { actionEvent } from "../../components/Timeline.jsx";
 import { EMBLEMS } from "../../components/emblems.js";
-import { formatRefusal } from "../../locales/format.js";
+import { formatActor, formatRefusal } from "../../locales/format.js";
 import { t } from "../../locales/index.js";
-
-const actor = (name, role) =>
-	name ? t("request.actor", { name, role }) : t("request.automatic");
 
 const reasonFor = (status, { refusalReason, cancelReason }) => {
 	if (status === "refused") return formatRefusal(refusalReason);
@@ -16,7 +13,7 @@ const caseEvents = ({ kind, openedBy, reason, createdAt, closedAt }) => {
 	const opened = {
 		...EMBLEMS[kind],
 		title: t("request.caseOpened", words),
-		by: actor(openedBy?.fullName, openedBy?.role),
+		by: formatActor(openedBy?.fullName, openedBy?.role),
 		words: reason,
 		at: createdAt,
 	};
@@ -33,14 +30,14 @@ export const eventsOf = request => [
 	{
 		...EMBLEMS.awaiting_payment,
 		title: t("request.created"),
-		by: actor(request.customer.fullName, "customer"),
+		by: formatActor(request.customer.fullName, "customer"),
 		at: request.createdAt,
 	},
 	...request.actions.map(actionEvent),
 	...request.moves.map(move => ({
 		...EMBLEMS[move.status],
 		title: t(`state.${move.status}`),
-		by: actor(move.actorName, move.actor),
+		by: formatActor(move.actorName, move.actor),
 		words: reasonFor(move.status, request),
 		at: move.createdAt,
 	})),
