@@ -53,7 +53,7 @@ export const presentRequest = (row, role) => {
 	const tracked =
 		role === "provider" ? OPEN_STATUSES.includes(status) : status === "accepted";
 	const position = tracked ? row.providerPosition : null;
-	const metres = position && distanceBetween(position, incident);
+	const metres = position && Math.round(distanceBetween(position, incident));
 	return {
 		...Object.fromEntries(SHOWN.map(field => [field, row[field]])),
 		...describePayment(row),
@@ -65,7 +65,7 @@ export const presentRequest = (row, role) => {
 			lng: null,
 			...position,
 		},
-		distanceM: position && Math.round(metres),
+		distanceM: metres,
 		etaMinutes: position && estimateArrival(metres),
 	};
 };
