@@ -27,6 +27,8 @@ const position = options =>
 const HELD = { maximumAge: Infinity, timeout: 1 };
 
 export const readAccess = async () => {
+	// Browsers give no position to a page on plain HTTP.
+	if (!window.isSecureContext) return "denied";
 	const { state } = await navigator.permissions.query({ name: "geolocation" });
 	return (state === "prompt" && answer) || ACCESS[state];
 };

@@ -4,14 +4,35 @@ const withAlpha = (hex, share) =>
 		.toString(16)
 		.padStart(2, "0");
 
-/** A tone is a colour for text and icons (`ink`), with a background and border to match. */
-const toneOf = ink => ({ ink, tint: withAlpha(ink, 0.08), edge: withAlpha(ink, 0.18) });
+const channels = hex => hex.match(/\w\w/g).map(pair => parseInt(pair, 16));
+
+const mix = (hex, ground, share) => {
+	const under = channels(ground);
+	const mixed = channels(hex).map((value, at) =>
+		Math.round(value * share + under[at] * (1 - share)),
+	);
+	return `rgb(${mixed.join(", ")})`;
+};
+
+/**
+ * A tone is a colour for text and icons (`ink`), with a background and border to match.
+ * `wash` is the tint on a card's colour, for large areas: on the warm page a tint turns muddy.
+ */
+const toneOf = (ink, card) => ({
+	ink,
+	tint: withAlpha(ink, 0.08),
+	wash: mix(ink, card, 0.08),
+	edge: withAlpha(ink, 0.18),
+});
 
 const palette = (dark, colors) => ({
 	dark,
 	colors: { fill: "#1A6BFF", onFill: "#FFFFFF", ...colors },
 	tones: Object.fromEntries(
-		["blue", "green", "amber", "red", "muted"].map(name => [name, toneOf(colors[name])]),
+		["blue", "green", "amber", "red", "muted"].map(name => [
+			name,
+			toneOf(colors[name], colors.card),
+		]),
 	),
 	shadow: `0px 4px 10px ${colors.shade}`,
 });

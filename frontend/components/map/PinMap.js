@@ -69,7 +69,7 @@ export const PinMap = ({
 
 	const pixelsPerDegree = width / (lngSpan ?? toRegion(box).longitudeDelta);
 	const shown = useMemo(
-		() => layOut({ pin, markers, pixelsPerDegree }).markers,
+		() => layOut({ pin, markers, pixelsPerDegree }).marks,
 		[pin, markers, pixelsPerDegree],
 	);
 
@@ -124,7 +124,7 @@ export const PinMap = ({
 				{shown.map(marker => (
 					<Marker
 						// Android keeps a picture of a marker, which a new key has it take again.
-						key={[marker.id, marker.form, marker.label, marker.chosen, dark].join()}
+						key={[marker.key, marker.label, marker.chosen, marker.faded, dark].join()}
 						coordinate={toCoordinate(marker)}
 						anchor={CENTRED}
 						zIndex={layerOf(marker)}

@@ -33,11 +33,16 @@ export const boxAround = (points, leastSpanM) => {
 	};
 };
 
+const heightOf = ({ lat }) => Math.asinh(Math.tan(drawable(lat) * RADIANS)) / RADIANS;
+
 /** Where `point` is drawn, in pixels right of and below `origin`. */
-export const offsetOf = (point, origin, pixelsPerDegree) => {
-	const height = ({ lat }) => Math.asinh(Math.tan(drawable(lat) * RADIANS)) / RADIANS;
-	return {
-		x: (unwrap(point.lng, origin.lng) - origin.lng) * pixelsPerDegree,
-		y: (height(origin) - height(point)) * pixelsPerDegree,
-	};
-};
+export const offsetOf = (point, origin, pixelsPerDegree) => ({
+	x: (unwrap(point.lng, origin.lng) - origin.lng) * pixelsPerDegree,
+	y: (heightOf(origin) - heightOf(point)) * pixelsPerDegree,
+});
+
+/** The reverse of `offsetOf`. */
+export const pointAt = ({ x, y }, origin, pixelsPerDegree) => ({
+	lat: Math.atan(Math.sinh((heightOf(origin) - y / pixelsPerDegree) * RADIANS)) / RADIANS,
+	lng: origin.lng + x / pixelsPerDegree,
+});

@@ -6,7 +6,7 @@ import { Text } from "../Text";
 import { PIN } from "./layOut";
 
 /** Which marks are drawn over which. */
-export const layerOf = ({ form, chosen }) => (chosen ? 3 : form === "dot" ? 1 : 2);
+export const layerOf = ({ form, chosen }) => (form === "dot" ? 1 : chosen ? 3 : 2);
 export const PIN_LAYER = 4;
 
 /** Amber while its place is only a guess. */
@@ -29,7 +29,8 @@ export const PinMark = ({ rough }) => {
 /** A marker in the `form` that `layOut` gave it. Its size is fixed, as that layout assumes. */
 export const MarkerMark = ({ form, label, icon, chosen, faded }) => {
 	const styles = useStyles();
-	if (form === "dot") return <View style={styles.dot} />;
+	if (form === "dot")
+		return <View style={[styles.dot, (chosen || icon) && styles.inked]} />;
 	if (form === "badge") {
 		return (
 			<View style={styles.badge}>
@@ -61,6 +62,7 @@ const useStyles = themedStyles(({ colors }) => ({
 		borderColor: colors.map.tag,
 		backgroundColor: colors.blue,
 	},
+	inked: { backgroundColor: colors.text },
 	badge: {
 		width: 34,
 		height: 34,

@@ -38,6 +38,13 @@ export const startFakeServer = async backendUrl => {
 	const relay = (answer, response) =>
 		answer.pipe(response.writeHead(answer.statusCode, answer.headers));
 
+	const answerWith = (pattern, status, body) =>
+		turnOn(pattern, (_request, response) =>
+			response
+				.writeHead(status, { "content-type": "application/json" })
+				.end(JSON.stringify(body)),
+		);
+
 	const server = createServer((request, response) =>
 		(switchFor(request)?.handle ?? pass)(request, response),
 	);
@@ -90,11 +97,9 @@ export const startFakeServer = async backendUrl => {
 				),
 			),
 		refuse: (pattern, status = 409, error = { code: "refused", message: "Refused." }) =>
-			turnOn(pattern, (_request, response) =>
-				response
-					.writeHead(status, { "content-type": "application/json" })
-					.end(JSON.stringify({ error })),
-			),
+			answerWith(pattern, status, { error }),
+		/** For an answer that the backend never gives to a caller on loopback. */
+		answer: (pattern, body) => answerWith(pattern, 200, body),
 		reset: () => {
 			switches.forEach(({ off }) => off());
 			calls.length = 0;

@@ -1,12 +1,13 @@
-import { useEffect, useEffectEvent, useMemo } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
-import { themedStyles, useTheme } from "../../../theme";
+import { font, themedStyles, useTheme } from "../../../theme";
 import { Text } from "../../Text";
-import { unwrap } from "../geometry";
+import { pointAt, unwrap } from "../geometry";
 import { layOut } from "../layOut";
 import { layerOf, MarkerMark, PIN_LAYER, PinMark } from "../marks";
 import { useCamera } from "../useCamera";
 import { Land, Mark, Ring, Tiles } from "./layers";
+import { rangeNames, rangesWithin } from "./ranges";
 import { useLeaflet } from "./useLeaflet";
 
 const NONE = [];
@@ -15,6 +16,13 @@ const LEAST_SPAN_M = { tiles: 800, drawn: 9000 };
 const MARGIN = { side: 44, top: 52, bottom: 32 };
 const DATE_LINE_IN_SIGHT = 150;
 
+const uncovered = (view, top, bottom) => ({
+	...pointAt({ x: 0, y: (top - bottom) / 2 }, view, view.pixelsPerDegree),
+	width: view.width,
+	height: view.height - top - bottom,
+});
+
+/** `PinMap` in a browser. */
 export const LeafletMap = ({
 	pin,
 	rough,
@@ -64,11 +72,25 @@ export const LeafletMap = ({
 		if (view) onView?.({ ...view, lng: unwrap(view.lng, 0) });
 	}, [view, onView]);
 
-	const pixelsPerDegree = view?.pixelsPerDegree;
-	const shown = useMemo(
-		() => pixelsPerDegree && layOut({ pin, markers, towns, pixelsPerDegree }),
-		[pin, markers, towns, pixelsPerDegree],
-	);
+	const ranges = view && !tiles ? rangesWithin(ringM, view.radiusM) : NONE;
+	const names = [
+		...rangeNames(pin, ringM ? [ringM, ...ranges] : NONE),
+		...(towns ?? NONE),
+	];
+	const shown =
+		view &&
+		layOut({
+			pin,
+			markers,
+			names,
+			pixelsPerDegree: view.pixelsPerDegree,
+			sight: uncovered(view, top, bottom),
+		});
+	// Whole steps, so that the land is not drawn afresh for every pan.
+	const near = view && {
+		lat: 2 * Math.round(view.lat / 2),
+		lng: 2 * Math.round(view.lng / 2),
+	};
 	const at = ({ lat, lng }) => ({ map, lat, lng: unwrap(lng, view.lng) });
 
 	return (
@@ -88,14 +110,18 @@ export const LeafletMap = ({
 			{shown && (
 				<>
 					{tiles && <Tiles map={map} url={tiles.url} />}
-					{land && <Land map={map} land={land} colors={colors.map} />}
+					{land && <Land {...{ map, land }} {...near} colors={colors.map} />}
 					{land && Math.abs(view.lng) > DATE_LINE_IN_SIGHT && (
 						<Land
 							{...{ map, land }}
+							{...near}
 							colors={colors.map}
 							shift={360 * Math.sign(view.lng)}
 						/>
 					)}
+					{ranges.map(radius => (
+						<Ring key={radius} {...at(pin)} radius={radius} color={tones.muted.edge} />
+					))}
 					{Boolean(ringM) && (
 						<Ring {...at(pin)} radius={ringM} color={colors.blue} dashArray="6 6" />
 					)}
@@ -107,16 +133,20 @@ export const LeafletMap = ({
 							fillColor={tones.blue.tint}
 						/>
 					)}
-					{shown.towns.map(town => (
-						<Mark key={`${town.lat} ${town.lng}`} {...at(town)}>
-							<Text variant="caption" tone="muted" style={styles.town}>
-								{town.name}
+					{shown.names.map(named => (
+						<Mark key={`${named.lat} ${named.lng}`} {...at(named)}>
+							<Text
+								variant="caption"
+								tone="muted"
+								style={named.range ? styles.range : styles.town}
+							>
+								{named.name}
 							</Text>
 						</Mark>
 					))}
-					{shown.markers.map(marker => (
+					{shown.marks.map(marker => (
 						<Mark
-							key={marker.id}
+							key={marker.key}
 							{...at(marker)}
 							layer={layerOf(marker)}
 							onPress={onPressMarker && (() => onPressMarker(marker.id))}
@@ -137,7 +167,13 @@ export const LeafletMap = ({
 };
 
 const useStyles = themedStyles(({ colors }) => ({
-	town: { textShadow: `0px 0px 3px ${colors.map.land}` },
+	town: { ...font(600), textShadow: `0px 0px 3px ${colors.map.land}` },
+	range: {
+		paddingHorizontal: 5,
+		borderRadius: 8,
+		fontSize: 10,
+		backgroundColor: colors.map.land,
+	},
 	credit: {
 		position: "absolute",
 		left: 12,

@@ -2,6 +2,7 @@ import L from "leaflet";
 import { useEffect, useEffectEvent, useState } from "react";
 import { createPortal } from "react-dom";
 import { feature } from "topojson-client";
+import { smoothNear } from "./smooth";
 
 const show = (map, layer) => {
 	layer.addTo(map);
@@ -16,8 +17,8 @@ export const Tiles = ({ map, url }) => {
 	return null;
 };
 
-/** Coasts, lakes, rivers and borders. `shift` draws them a whole turn east or west. */
-export const Land = ({ map, land, colors, shift = 0 }) => {
+/** Coasts, lakes, rivers and borders, smooth near `lat`, `lng`. `shift` moves them a turn east or west. */
+export const Land = ({ map, land, colors, lat, lng, shift = 0 }) => {
 	useEffect(() => {
 		const styles = {
 			land: { fillColor: colors.land, color: colors.shore, weight: 1.5 },
@@ -26,15 +27,18 @@ export const Land = ({ map, land, colors, shift = 0 }) => {
 			borders: { color: colors.border, weight: 1.25, dashArray: "5 4" },
 		};
 		const layers = Object.entries(styles).map(([name, style]) =>
-			L.geoJSON(feature(land, land.objects[name]), {
-				pane: "tilePane",
-				interactive: false,
-				style: { fillOpacity: 1, ...style },
-				coordsToLatLng: ([lng, lat]) => L.latLng(lat, lng + shift),
-			}),
+			L.geoJSON(
+				smoothNear(feature(land, land.objects[name]), { lat, lng: lng - shift }),
+				{
+					pane: "tilePane",
+					interactive: false,
+					style: { fillOpacity: 1, smoothFactor: 0.4, ...style },
+					coordsToLatLng: ([x, y]) => L.latLng(y, x + shift),
+				},
+			),
 		);
 		return show(map, L.layerGroup(layers));
-	}, [map, land, colors, shift]);
+	}, [map, land, colors, lat, lng, shift]);
 	return null;
 };
 

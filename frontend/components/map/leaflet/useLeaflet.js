@@ -11,6 +11,8 @@ const STILL = {
 
 const viewOf = map => ({
 	...map.getCenter(),
+	width: map.getSize().x,
+	height: map.getSize().y,
 	pixelsPerDegree: map.options.crs.scale(map.getZoom()) / 360,
 	radiusM: map.getCenter().distanceTo(map.getBounds().getNorthEast()),
 });

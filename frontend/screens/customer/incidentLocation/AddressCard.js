@@ -5,12 +5,10 @@ import { Card, Icon, Row, Text } from "../../../components";
 import { i18n } from "../../../locales";
 import { formatDistance } from "../../../locales/format";
 import { space, TOUCH } from "../../../theme";
+import { useNarrow } from "./useNarrow";
 
 // Over the map, larger text would leave no map. The screen reader and Payment have it whole.
 const LARGEST_TEXT = 1.4;
-
-/** The address, or the coordinates for as long as there is none. */
-export const describePin = ({ point, address }) => address ?? formatCoordinates(point);
 
 const standingOf = ({ point, source, rough, doubt, accuracyM }) => {
 	const worded = (key, icon, tone) => ({
@@ -33,11 +31,12 @@ const standingOf = ({ point, source, rough, doubt, accuracyM }) => {
 /** Where the pin is and how far to trust it. A tap asks for coordinates. */
 export const AddressCard = ({ pin, onPress, style }) => {
 	const { t } = useTranslation();
+	const narrow = useNarrow();
 	const { icon, tone, words } = standingOf(pin);
 	const line = pin.point
-		? describePin(pin)
+		? (pin.address ?? formatCoordinates(pin.point))
 		: t(pin.failure ? "search.noPin" : "search.findingYou");
-	const [, place = line, plusCode] = /^(.*)( \(\S+\+\S*\))$/.exec(line) ?? [];
+	const [, place = line, plusCode] = /^(.*) \((\S+\+\S*)\)$/.exec(line) ?? [];
 
 	return (
 		<Card
@@ -47,13 +46,8 @@ export const AddressCard = ({ pin, onPress, style }) => {
 		>
 			<Row gap={space.small}>
 				<View style={styles.words}>
-					<Text variant="strong" numberOfLines={3} maxFontSizeMultiplier={LARGEST_TEXT}>
+					<Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={LARGEST_TEXT}>
 						{place}
-						{plusCode && (
-							<Text variant="caption" tone="muted" maxFontSizeMultiplier={LARGEST_TEXT}>
-								{plusCode}
-							</Text>
-						)}
 					</Text>
 					<Row gap={space.tight}>
 						<Icon name={icon} tone={tone} size={14} />
@@ -64,6 +58,11 @@ export const AddressCard = ({ pin, onPress, style }) => {
 							style={styles.words}
 						>
 							{words}
+							{plusCode && !pin.rough && !narrow && (
+								<Text variant="caption" tone="muted" maxFontSizeMultiplier={LARGEST_TEXT}>
+									{` · ${plusCode}`}
+								</Text>
+							)}
 						</Text>
 					</Row>
 				</View>

@@ -44,8 +44,10 @@ export const ListNotices = ({ pin, list, onType }) => {
 	const retry = { onRetry: source.refresh, retrying: source.isFetching };
 	const setByHand = hasMap() ? pin.stopWaiting : onType;
 
+	const safety = <EmergencyBanner key="safety" message={t("search.safety")} />;
 	const notices = [
 		error && <ErrorBanner key="error" error={error} {...retry} />,
+		error && safety,
 		pin.doubt && pin.doubt !== "locating" && <PinNotice key="pin" pin={pin} />,
 		pin.source === "network" && <NetworkCredit key="credit" />,
 		pin.waiting && (
@@ -57,7 +59,7 @@ export const ListNotices = ({ pin, list, onType }) => {
 			/>
 		),
 		empty && <Nobody key="empty" {...retry} />,
-		(error || empty) && <EmergencyBanner key="safety" message={t("search.safety")} />,
+		empty && safety,
 		!error && !list.rows && <Placeholders key="loading" />,
 	].filter(Boolean);
 	return notices.length > 0 && <View style={styles.notices}>{notices}</View>;

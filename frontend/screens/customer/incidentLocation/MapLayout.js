@@ -13,22 +13,26 @@ import { frameFor } from "./framing";
 import { ProviderList } from "./ProviderList";
 import { LOWERED, ResultsSheet } from "./ResultsSheet";
 
-const MOST_ON_MAP = 150;
-const ADDRESS_HEIGHT = 76;
+const ADDRESS_HEIGHT = 84;
 
-const useMarkers = (rows, letdowns, activeId) =>
-	useMemo(
+const useMarkers = (rows, letdowns, activeId) => {
+	const priced = useMemo(
 		() =>
-			rows
-				?.filter((row, index) => index < MOST_ON_MAP || row.id === activeId)
-				.map(({ id, lat, lng, price, currency }) => ({
-					...{ id, lat, lng },
-					label: formatMoney(price, currency),
-					chosen: id === activeId,
-					faded: id in letdowns,
-				})),
-		[rows, letdowns, activeId],
+			rows?.map(({ id, lat, lng, price, currency }) => ({
+				...{ id, lat, lng },
+				label: formatMoney(price, currency),
+				faded: id in letdowns,
+			})),
+		[rows, letdowns],
 	);
+	return useMemo(
+		() =>
+			priced?.map(marker =>
+				marker.id === activeId ? { ...marker, chosen: true } : marker,
+			),
+		[priced, activeId],
+	);
+};
 
 /** The map filling the screen, with the address over it and the list in a sheet. */
 export const MapLayout = ({ pin, heading, camera, sheetRef, onType, ...listProps }) => {
@@ -42,7 +46,11 @@ export const MapLayout = ({ pin, heading, camera, sheetRef, onType, ...listProps
 	const [topId, setTopId] = useState(null);
 	const { list, letdowns } = listProps;
 	const { point } = pin;
-	const markers = useMarkers(list.rows, letdowns, chosenId ?? topId);
+	const markers = useMarkers(
+		list.rows,
+		letdowns,
+		chosenId ?? topId ?? list.rows?.[0]?.id,
+	);
 
 	const choose = id => {
 		setChosenId(id);
@@ -69,10 +77,11 @@ export const MapLayout = ({ pin, heading, camera, sheetRef, onType, ...listProps
 				<IconButton
 					icon="back"
 					variant="floating"
+					style={styles.edged}
 					label={t("common.back")}
 					onPress={navigation.goBack}
 				/>
-				<AddressCard pin={pin} onPress={onType} style={styles.address} />
+				<AddressCard pin={pin} onPress={onType} style={[styles.address, styles.edged]} />
 			</Row>
 			<View style={[styles.map, { bottom: sheetHeight - radius.sheet }]}>
 				{point ? (
@@ -101,6 +110,7 @@ export const MapLayout = ({ pin, heading, camera, sheetRef, onType, ...listProps
 					<IconButton
 						icon="expand"
 						variant="floating"
+						style={styles.edged}
 						label={t("search.showRing")}
 						onPress={() => camera.aimAt("ring")}
 					/>
@@ -108,6 +118,7 @@ export const MapLayout = ({ pin, heading, camera, sheetRef, onType, ...listProps
 				<IconButton
 					icon="locate"
 					variant="floating"
+					style={styles.edged}
 					tone="blue"
 					label={t("search.recentre")}
 					onPress={recentre}
@@ -141,6 +152,7 @@ const useStyles = themedStyles(({ colors }) => ({
 		alignItems: "flex-start",
 		pointerEvents: "box-none",
 	},
+	edged: { borderColor: colors.map.tagEdge },
 	address: { flex: 1 },
 	map: { position: "absolute", top: 0, left: 0, right: 0 },
 	fill: { flex: 1 },

@@ -10,7 +10,6 @@ const IN_SETTINGS = ["denied", "off", "approximate"];
 /** Says why the pin may be wrong, what to do about it, and offers the way to a better fix. */
 export const PinNotice = ({ pin: { doubt, followDevice } }) => {
 	const { t } = useTranslation();
-	if (!doubt || doubt === "locating") return null;
 	if (doubt === "askable") {
 		const allow = { title: t("search.allow"), onPress: followDevice };
 		return <Banner icon="locate" message={t("search.why")} action={allow} />;

@@ -70,16 +70,17 @@ export const ProviderList = ({
 	}, [place]);
 
 	const pick = useStable(onPick);
-	const release = useStable(list.release);
-	const hold = useStable(list.hold);
+	const { hold, release } = list;
+	const pressIn = useStable(() => hold("press"));
+	const pressOut = useStable(() => release("press"));
 	const touch = () => {
-		hold();
+		hold("touch");
 		onTouch?.();
 	};
 	const noteTopRow = useStable(({ viewableItems }) => onTopRow?.(viewableItems[0]?.key));
 
 	const footer = pageError ? (
-		<ErrorBanner error={pageError} onRetry={list.loadMore} />
+		<ErrorBanner error={pageError} onRetry={list.loadMore} retrying={list.isFetching} />
 	) : list.complete ? (
 		<Text center variant="caption" tone="muted" style={styles.end}>
 			{t("search.end")}
@@ -104,8 +105,8 @@ export const ProviderList = ({
 						chosen={item.id === chosenId}
 						disabled={offline}
 						onPick={pick}
-						onPressIn={hold}
-						onPressOut={release}
+						onPressIn={pressIn}
+						onPressOut={pressOut}
 					/>
 				</View>
 			)}
@@ -119,10 +120,10 @@ export const ProviderList = ({
 			onViewableItemsChanged={noteTopRow}
 			onScrollToIndexFailed={approach}
 			onTouchStart={touch}
-			onTouchEnd={release}
-			onTouchCancel={release}
-			onScrollBeginDrag={hold}
-			onScrollEndDrag={release}
+			onTouchEnd={() => release("touch")}
+			onTouchCancel={() => release("touch")}
+			onScrollBeginDrag={() => hold("drag")}
+			onScrollEndDrag={() => release("drag")}
 			contentContainerStyle={[styles.content, { paddingBottom: bottom + space.gutter }]}
 		/>
 	);

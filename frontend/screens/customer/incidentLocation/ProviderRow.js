@@ -14,9 +14,7 @@ import {
 } from "../../../components";
 import { formatDistance, formatMinutes, formatMoney } from "../../../locales/format";
 import { space } from "../../../theme";
-
-// Below this width, counted in unscaled text, the words need the icon's room.
-const ROOMY = 340;
+import { useNarrow } from "./useNarrow";
 
 export const ProviderRow = memo(function ProviderRow({
 	provider,
@@ -29,7 +27,8 @@ export const ProviderRow = memo(function ProviderRow({
 	...rest
 }) {
 	const { t } = useTranslation();
-	const { width, fontScale } = useWindowDimensions();
+	const { fontScale } = useWindowDimensions();
+	const narrow = useNarrow();
 	const facts = {
 		name: provider.businessName,
 		price: formatMoney(provider.price, provider.currency),
@@ -61,7 +60,7 @@ export const ProviderRow = memo(function ProviderRow({
 			{...rest}
 		>
 			<Row>
-				{width / fontScale >= ROOMY && (
+				{!narrow && (
 					<IconBox
 						{...KIND_EMBLEMS[provider.kind]}
 						{...(ink === "muted" && { tone: "muted" })}
@@ -80,7 +79,7 @@ export const ProviderRow = memo(function ProviderRow({
 							{facts.price}
 						</Text>
 					</Row>
-					<Row wrap spread gap={0} style={styles.line}>
+					<Row wrap spread gap={0} style={styles.details}>
 						<Text variant="small" tone="muted" style={styles.kind}>
 							{facts.distance} · {facts.kind}
 						</Text>
@@ -101,7 +100,8 @@ export const ProviderRow = memo(function ProviderRow({
 const styles = StyleSheet.create({
 	card: { paddingVertical: space.gap, paddingLeft: space.gap, paddingRight: 14 },
 	words: { flex: 1 },
-	line: { columnGap: space.small },
+	line: { columnGap: space.small, alignItems: "baseline" },
+	details: { columnGap: space.small },
 	name: { flexGrow: 1, flexShrink: 1 },
 	kind: { flexShrink: 1 },
 	chips: { marginTop: 6 },

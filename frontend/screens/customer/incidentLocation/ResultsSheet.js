@@ -5,6 +5,7 @@ import { Pressable, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { IconButton, Row, Text } from "../../../components";
 import { radius, space, themedStyles, TOUCH } from "../../../theme";
+import { useNarrow } from "./useNarrow";
 
 /** The share of the screen that the sheet covers, lowered and raised. */
 export const LOWERED = 0.38;
@@ -15,10 +16,30 @@ const LARGE_TEXT = 1.4;
 // The sheet draws its handle itself, and gives it no props of ours.
 const HandleContext = createContext(null);
 
+// A pull does the same, but not with a mouse or a screen reader.
+const RefreshButton = ({ onRefresh }) => {
+	const { t } = useTranslation();
+	const [busy, setBusy] = useState(false);
+	const refresh = async () => {
+		setBusy(true);
+		await onRefresh();
+		setBusy(false);
+	};
+	return (
+		<IconButton
+			icon={busy ? "hourglass" : "refresh"}
+			label={t("search.refresh")}
+			aria-busy={busy}
+			onPress={refresh}
+		/>
+	);
+};
+
 const Handle = () => {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const { title, subtitle, raised, onRefresh } = useContext(HandleContext);
+	const narrow = useNarrow();
 	const { snapToIndex } = useBottomSheet();
 	return (
 		<View>
@@ -35,7 +56,7 @@ const Handle = () => {
 					<Text
 						role="heading"
 						aria-live="polite"
-						variant="heading"
+						variant={narrow ? "row" : "heading"}
 						maxFontSizeMultiplier={LARGE_TEXT}
 					>
 						{title}
@@ -49,9 +70,7 @@ const Handle = () => {
 						{subtitle}
 					</Text>
 				</View>
-				{onRefresh && (
-					<IconButton icon="refresh" label={t("search.refresh")} onPress={onRefresh} />
-				)}
+				{onRefresh && <RefreshButton onRefresh={onRefresh} />}
 			</Row>
 		</View>
 	);
@@ -99,12 +118,12 @@ export const ResultsSheet = ({ ref, height, children, ...heading }) => {
 	);
 };
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, dark }) => ({
 	background: {
 		borderTopLeftRadius: radius.sheet,
 		borderTopRightRadius: radius.sheet,
-		backgroundColor: colors.card,
-		boxShadow: `0px 0px 0px 1px ${colors.border}, 0px -6px 20px ${colors.shade}`,
+		backgroundColor: dark ? colors.page : colors.card,
+		boxShadow: `0px 0px 0px 1px ${colors.map.tagEdge}, 0px -6px 20px ${colors.shade}`,
 		pointerEvents: "none",
 	},
 	// It lies under the whole heading, so that a tap anywhere there moves the sheet.

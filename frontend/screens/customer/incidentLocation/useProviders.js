@@ -6,8 +6,8 @@ import { useInFront } from "../../../hooks/useInFront";
 import { useOffline } from "../../../hooks/useOffline";
 import { useSearchProvidersInfiniteQuery } from "../../../store/search";
 
-/** Multiplied by the pages loaded, so that a long list costs no more calls than a short one. */
-export const REFRESH_MS = 20_000;
+// Multiplied by the pages loaded, so that a long list costs no more calls than a short one.
+const REFRESH_MS = 20_000;
 
 // Beyond this many pages, a refresh that cannot wait its turn starts again from the first.
 const PAGES_KEPT = 4;
@@ -60,8 +60,19 @@ export const useProviders = ({ point, vehicleType, problemType, distrustCache })
 		return () => clearTimeout(timer);
 	}, [live, isFetching, pageCount]);
 
+	// The list asks only once at each end, so a call made during a refresh waits for it.
+	const wantsMore = useRef(false);
+	const loadMore = () => {
+		wantsMore.current = isFetching && !query.isFetchingNextPage;
+		if (query.hasNextPage && !isFetching) query.fetchNextPage();
+	};
+	const resume = useEffectEvent(() => wantsMore.current && loadMore());
+	useEffect(() => {
+		if (!isFetching) resume();
+	}, [isFetching]);
+
 	const standIn = !error && isNear(data?.pages[0].need, point) ? data : undefined;
-	const pageFailed = query.isFetchNextPageError;
+	const pageFailed = query.isFetchNextPageError || query.isFetchingNextPage;
 	return {
 		place,
 		pages: (currentData ?? standIn)?.pages,
@@ -70,6 +81,6 @@ export const useProviders = ({ point, vehicleType, problemType, distrustCache })
 		pageError: pageFailed ? error : undefined,
 		isFetching,
 		refresh: () => refetch(pageCount <= PAGES_KEPT),
-		loadMore: () => query.hasNextPage && !isFetching && query.fetchNextPage(),
+		loadMore,
 	};
 };

@@ -2,6 +2,8 @@ import { useEffect, useMemo, useRef, useState } from "react";
 
 // Covers the pause between scrolling to a row and tapping it.
 const SETTLE_MS = 1200;
+// The end of a touch is never reported if what it began on has gone.
+const LONGEST_HOLD_MS = 30_000;
 
 // A provider who drove away between two pages is on both; the later has the newer distance.
 const rowsOf = pages => {
@@ -20,11 +22,13 @@ const cheapestOf = rows => {
 };
 
 /**
- * The search as it should be shown. From `hold()` until shortly after `release()` its rows,
- * prices and banners stay as they were, and only further pages are added below them.
+ * The search as it should be shown. From the first `hold(gesture)` until shortly after the last
+ * `release(gesture)` its rows, prices and banners stay as they were, and only further pages are
+ * added below them.
  */
 export const useSteadyRows = search => {
 	const [frozen, setFrozen] = useState(null);
+	const gestures = useRef(new Set());
 	const timer = useRef(null);
 	useEffect(() => () => clearTimeout(timer.current), []);
 
@@ -42,17 +46,26 @@ export const useSteadyRows = search => {
 		[complete, rows],
 	);
 
+	const thawIn = ms => {
+		clearTimeout(timer.current);
+		timer.current = setTimeout(() => {
+			gestures.current.clear();
+			setFrozen(null);
+		}, ms);
+	};
+
 	const { offline, error } = held ?? search;
 	return {
 		...search,
 		...{ rows, complete, cheapestId, offline, error },
-		hold: () => {
-			clearTimeout(timer.current);
+		hold: gesture => {
+			gestures.current.add(gesture);
 			setFrozen(held ?? search);
+			thawIn(LONGEST_HOLD_MS);
 		},
-		release: () => {
-			clearTimeout(timer.current);
-			timer.current = setTimeout(setFrozen, SETTLE_MS, null);
+		release: gesture => {
+			gestures.current.delete(gesture);
+			if (gestures.current.size === 0) thawIn(SETTLE_MS);
 		},
 		refresh: () => {
 			setFrozen(null);
