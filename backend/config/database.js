@@ -10,12 +10,21 @@ const scope = new AsyncLocalStorage();
 const current = key => scope.getStore()?.get(key);
 Sequelize.useCLS({ get: current, run: work => work(), bind: work => work });
 
+// Sequelize listens for errors only a tick after it has connected. A database that stops at
+// that moment would end the process; the connection's first query reports the failure.
+class HeardClient extends pg.Client {
+	constructor(config) {
+		super(config);
+		this.on("error", () => {});
+	}
+}
+
 /** Set by `openDatabase`. */
 export let sequelize;
 
 export const openDatabase = () => {
 	sequelize = new Sequelize(settings.DATABASE_URL, {
-		dialectModule: pg,
+		dialectModule: { ...pg, Client: HeardClient },
 		logging: false,
 		pool: { min: 1, max: settings.DATABASE_POOL_SIZE, acquire: 10_000, idle: 300_000 },
 		dialectOptions: { keepAlive: true, idle_in_transaction_session_timeout: 30_000 },
