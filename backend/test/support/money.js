@@ -31,8 +31,15 @@ export const backdate = (table, where, columns, seconds) => {
 export const ageRequest = ({ id }, seconds) =>
 	backdate("service_requests", { id }, ["created_at", "paid_at", "answer_by"], seconds);
 
-/** Makes the stored jobs about the row `id` due, and waits until they have run. */
+const untilNoJob = (condition, value) =>
+	eventually(`jobs to end where ${condition}`, async () => {
+		for (const name of Object.values(QUEUES)) dueJobs.emit(name);
+		return !(await sql(`SELECT FROM pgboss.job WHERE ${condition}`, [value])).length;
+	});
+
+/** Makes the stored jobs about the row `id` due, and waits until they have run afresh. */
 export const runJobs = async id => {
+	await untilNoJob("data ->> 'id' = $1 AND state = 'active'", id);
 	const due = await eventually(`a job about ${id}`, async () => {
 		const jobs = await sql(
 			"UPDATE pgboss.job SET start_after = now() WHERE data ->> 'id' = $1 RETURNING id",
@@ -40,11 +47,7 @@ export const runJobs = async id => {
 		);
 		return jobs.length && jobs.map(job => job.id);
 	});
-	await eventually(`the jobs about ${id} to run`, async () => {
-		for (const name of Object.values(QUEUES)) dueJobs.emit(name);
-		const left = await sql("SELECT FROM pgboss.job WHERE id = ANY ($1)", [due]);
-		return !left.length;
-	});
+	await untilNoJob("id = ANY ($1)", due);
 };
 
 export const casesOf = ({ id }) =>
