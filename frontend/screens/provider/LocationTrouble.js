@@ -7,7 +7,7 @@ export const LocationTrouble = ({ trouble, title, onRetry, retrying }) => {
 	const { t } = useTranslation();
 	if (!trouble) return null;
 
-	const blocked = trouble === "denied" || trouble === "off";
+	const blocked = ["denied", "off", "approximate"].includes(trouble);
 	const action =
 		blocked && CAN_OPEN_SETTINGS
 			? {

@@ -15,7 +15,7 @@ const INTERVAL_MS = HEARTBEAT_SECONDS * 1000;
 const LEEWAY_MS = 5000;
 
 /** Replaced at each stop, so that a beat under way can tell that it has been outlived. */
-const newShift = () => ({ sentAt: 0, deliveredAt: 0 });
+const newShift = () => ({ turns: 0, sentAt: 0, deliveredAt: 0 });
 let shift = newShift();
 
 // The user may set the clock back.
@@ -32,6 +32,7 @@ export const stopHeartbeat = () => {
 
 const report = async ({ lat, lng }) => {
 	const own = shift;
+	const turn = ++own.turns;
 	own.sentAt = Date.now();
 	const { answer, error } = await callApi({
 		url: "/provider/position",
@@ -41,7 +42,8 @@ const report = async ({ lat, lng }) => {
 		body => ({ answer: body }),
 		failure => ({ error: failure }),
 	);
-	if (own !== shift) return;
+	// A slow answer must not overrule a later one.
+	if (own !== shift || turn !== own.turns) return;
 	// Whoever holds this phone is no longer a signed-in provider.
 	if ([401, 403].includes(error?.status)) return stopHeartbeat();
 	if (error) return noteBeat({ trouble: "noSignal" });
@@ -67,6 +69,7 @@ export const beat = async () => {
 	const began = Date.now();
 	const access = await readAccess();
 	if (own !== shift) return;
+	notePulse({ approximate: access === "approximate" });
 	if (!canLocate(access)) return noteBeat({ trouble: access, inBackground: null });
 
 	if (!readPulse().inBackground) {

@@ -1,6 +1,8 @@
 const AT_REST = {
 	/** Why the last beat sent nothing: a location access, "noFix" or "noSignal". */
 	trouble: null,
+	/** The user has withheld precise location, so positions may be kilometres out. */
+	approximate: false,
 	/** When the last beat ended, and when the server last took a position, on this clock. */
 	checkedAt: null,
 	reportedAt: null,

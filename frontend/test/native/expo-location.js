@@ -67,6 +67,8 @@ export const getCurrentPositionAsync = async () => {
 export const watchPositionAsync = async (_options, watcher) => {
 	requireAccess();
 	gps.watchers.add(watcher);
+	// A phone never answers before the call has returned.
+	await Promise.resolve();
 	if (gps.fix) watcher(toLocation(gps.fix));
 	return { remove: () => gps.watchers.delete(watcher) };
 };

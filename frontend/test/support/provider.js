@@ -19,3 +19,16 @@ export const isListed = async ({ id, spot: { lat, lng } }) => {
 	);
 	return items.some(item => item.id === id);
 };
+
+const trueNow = Date.now;
+let aheadMs = 0;
+
+/** Moves the phone's clock on, and nothing else, until the test ends. */
+export const passTime = ms => {
+	aheadMs += ms;
+	Date.now = () => trueNow() + aheadMs;
+};
+
+beforeEach(() => {
+	aheadMs = 0;
+});

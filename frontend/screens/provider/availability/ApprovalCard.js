@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { Button, Card, Summary } from "../../../components";
+import { Button, Summary } from "../../../components";
 import { Quote } from "../Quote";
+import { TintedCard } from "./TintedCard";
 
 const EMBLEMS = {
 	pending: { icon: "hourglass", tone: "amber" },
@@ -17,7 +18,7 @@ export const ApprovalCard = ({ profile, onEdit }) => {
 	const { t } = useTranslation();
 	const state = isTurnedDown(profile) ? "turnedDown" : profile.status;
 	return (
-		<Card tone={EMBLEMS[state].tone} aria-live="polite">
+		<TintedCard tone={EMBLEMS[state].tone} aria-live="polite">
 			<Summary
 				{...EMBLEMS[state]}
 				title={t(`provider.approval.${state}.title`)}
@@ -27,6 +28,6 @@ export const ApprovalCard = ({ profile, onEdit }) => {
 			{onEdit && state === "turnedDown" && (
 				<Button title={t("provider.approval.turnedDown.action")} onPress={onEdit} />
 			)}
-		</Card>
+		</TintedCard>
 	);
 };

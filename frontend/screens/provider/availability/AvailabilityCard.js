@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Card, ErrorBanner, Summary, Text } from "../../../components";
+import { ErrorBanner, Summary, Text } from "../../../components";
 import { usePulse } from "../../../hooks/useHeartbeat";
 import { useLocate } from "../../../hooks/useLocate";
 import { formatTime } from "../../../locales/format";
@@ -9,6 +9,7 @@ import { useTheme } from "../../../theme";
 import { LocationTrouble } from "../LocationTrouble";
 import { AvailableSwitch } from "./AvailableSwitch";
 import { HeartbeatTrouble } from "./HeartbeatTrouble";
+import { TintedCard } from "./TintedCard";
 import { judgeVisibility } from "./visibility";
 
 const EMBLEMS = {
@@ -46,7 +47,7 @@ export const AvailabilityCard = ({ profile }) => {
 
 	return (
 		<>
-			<Card tone={emblem.tone}>
+			<TintedCard tone={emblem.tone}>
 				<View accessible aria-live="polite">
 					<Summary
 						{...emblem}
@@ -68,7 +69,7 @@ export const AvailabilityCard = ({ profile }) => {
 						{t("provider.availability.keepOpen")}
 					</Text>
 				)}
-			</Card>
+			</TintedCard>
 			<ErrorBanner error={failure} onRetry={() => change(!available)} />
 			{!available && (
 				<LocationTrouble

@@ -5,9 +5,10 @@ import { beat } from "../../../services/heartbeat";
 import { askAccess } from "../../../services/location";
 import { LocationTrouble } from "../LocationTrouble";
 
-/** Why the provider's position is not reaching the server. Nothing while it is. */
+/** Why the provider's position reaches the server roughly or not at all. Else nothing. */
 export const HeartbeatTrouble = () => {
-	const { trouble } = usePulse();
+	const pulse = usePulse();
+	const trouble = pulse.trouble ?? (pulse.approximate ? "approximate" : null);
 	const offline = useOffline();
 	const [retrying, setRetrying] = useState(false);
 	// Each screen's own retry banner already says this.

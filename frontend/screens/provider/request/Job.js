@@ -50,6 +50,7 @@ export const Job = ({ request, query }) => {
 	return (
 		<Screen
 			title={t("provider.job.title")}
+			subtitle={t(`common.problem.${incident.problemType}`)}
 			actions={<StatusChip status={status} />}
 			onRefresh={query.refetch}
 			footer={
@@ -74,11 +75,17 @@ export const Job = ({ request, query }) => {
 		>
 			{!completing.error && <QueryBanner query={query} />}
 			<HeartbeatTrouble />
-			<PlaceCard request={request}>
-				{status === "accepted" && (
-					<Button icon="navigate" title={t("provider.job.navigate")} onPress={navigate} />
-				)}
-			</PlaceCard>
+			<PlaceCard
+				request={request}
+				action={
+					<Button
+						compact
+						icon="navigate"
+						title={t("provider.job.navigate")}
+						onPress={navigate}
+					/>
+				}
+			/>
 			<Card>
 				<Summary
 					icon="person"

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { Divider } from "react-native-paper";
 import { Button, Card, ErrorBanner, QueryBanner, Row, Screen } from "../../../components";
 import { useOffline } from "../../../hooks/useOffline";
-import { formatDateTime } from "../../../locales/format";
+import { formatDistance } from "../../../locales/format";
 import {
 	useAcceptRequestMutation,
 	useMarkReceivedMutation,
@@ -60,7 +60,10 @@ export const Offer = ({ request, query }) => {
 		>
 			{!accepting.error && <QueryBanner query={query} />}
 			<Card>
-				<RequestSummary request={request} subtitle={formatDateTime(request.paidAt)} />
+				<RequestSummary
+					request={request}
+					subtitle={request.distanceM !== null && formatDistance(request.distanceM)}
+				/>
 				<Divider />
 				<VehicleFacts request={request} />
 			</Card>

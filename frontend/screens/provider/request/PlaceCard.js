@@ -2,13 +2,13 @@ import { formatCoordinates } from "@roadside/rules";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Card, Chip, Row, Text } from "../../../components";
+import { Card, Row, Text } from "../../../components";
 import { formatDistance, formatMinutes } from "../../../locales/format";
 import { radius, space } from "../../../theme";
 import { PlaceMap } from "../../shared/PlaceMap";
 
-/** Where the breakdown is, and how far from the provider. `children` go at its foot. */
-export const PlaceCard = ({ request, children }) => {
+/** Where the breakdown is, and until arrival how far, with `action` beside that. */
+export const PlaceCard = ({ request, action }) => {
 	const { t } = useTranslation();
 	const { incident, provider, distanceM, etaMinutes, status } = request;
 	const { lat, lng } = provider;
@@ -28,11 +28,16 @@ export const PlaceCard = ({ request, children }) => {
 			/>
 			<View style={styles.body}>
 				{distanceM !== null && status !== "arrived" && (
-					<Row wrap gap={space.small}>
-						<Text variant="row">
-							{t("provider.request.away", { distance: formatDistance(distanceM) })}
-						</Text>
-						<Chip icon="time" tone="blue" title={formatMinutes(etaMinutes)} />
+					<Row wrap spread gap={space.small}>
+						<View accessible>
+							<Text variant="row">
+								{t("provider.request.away", { distance: formatDistance(distanceM) })}
+							</Text>
+							<Text variant="small" tone="muted">
+								{t("provider.request.eta", { time: formatMinutes(etaMinutes) })}
+							</Text>
+						</View>
+						{action}
 					</Row>
 				)}
 				<View>
@@ -41,18 +46,13 @@ export const PlaceCard = ({ request, children }) => {
 						{formatCoordinates(incident)}
 					</Text>
 				</View>
-				{children}
 			</View>
 		</Card>
 	);
 };
 
 const styles = StyleSheet.create({
-	card: { padding: 0, gap: 0 },
-	map: {
-		height: 180,
-		borderTopLeftRadius: radius.card - 1,
-		borderTopRightRadius: radius.card - 1,
-	},
-	body: { gap: space.small, padding: space.gutter },
+	card: { padding: space.small, gap: space.tight },
+	map: { height: 170, borderRadius: radius.input },
+	body: { gap: space.gap, padding: space.small },
 });
