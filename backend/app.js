@@ -1,4 +1,3 @@
-import compression from "compression";
 import cors from "cors";
 import express from "express";
 import { logger } from "./config/logger.js";
@@ -22,7 +21,7 @@ export const createApp = mount => {
 		app.use(cors({ origin: settings.CORS_ORIGINS, maxAge: 86_400 }));
 	if (mount) app.use(mount);
 	app.use(pageRouter());
-	app.use(apiHeaders, compression(), buildRouter(apiRoutes()));
+	app.use(apiHeaders, buildRouter(apiRoutes()));
 	app.use(unknownPath, sendError);
 	return app;
 };

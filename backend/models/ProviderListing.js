@@ -13,23 +13,24 @@ const REACH = metresToChord(SEARCH_RADIUS_M + 1e-6);
 const FRESH = `seen_at >= now() - interval '${FRESH_POSITION_SECONDS} seconds'`;
 const CHORD = "point <-> $1::cube";
 
-// The one definition of "eligible", for search and for booking. The box around the pin adds
-// no rule: it is what stops the index from looking further.
+// The one definition of "eligible", for search and for booking.
 const ELIGIBLE = `
-	listed AND ${FRESH} AND $2 = ANY (vehicle_types) AND prices ? $3
-	AND point <@ cube_enlarge($1, ${REACH}, 3) AND ${CHORD} <= ${REACH}`;
+	listed AND ${FRESH} AND $2 = ANY (vehicle_types) AND prices ? $3 AND ${CHORD} <= ${REACH}`;
 
 const PRICE = "(prices -> $3)::integer AS price";
 
-// The index gives distance order alone, so take all who tie for the last place and then sort
-// by id too. The planner cannot know how crowded the box is; kept from knowing the limit as
-// well, it always reads nearest first and stops, and never sorts a whole city.
+// The index is read nearest first, no further than the box round the pin. It gives distance
+// order alone, so all who tie for the last place are taken and then sorted by id too.
+//
+// The planner cannot know how crowded the box is. The CASE and the subquery hide the filter
+// and the limit from it as well, so that it plans once, and never to sort a whole city.
 const NEAREST = `
 	SELECT * FROM (
 		SELECT provider_id AS id, business_name, kind, ${PRICE}, currency, rating_avg,
 			rating_count, lat, lng, ${CHORD} AS chord
 		FROM provider_positions
-		WHERE ${ELIGIBLE} AND (${CHORD}, provider_id) > ($4, $5)
+		WHERE listed AND point <@ cube_enlarge($1::cube, ${REACH}, 3)
+			AND CASE WHEN ${ELIGIBLE} AND (${CHORD}, provider_id) > ($4, $5) THEN 1 END IS NOT NULL
 		ORDER BY chord FETCH FIRST (SELECT ${PAGE_READ}) ROWS WITH TIES
 	) nearest
 	ORDER BY chord, id LIMIT ${PAGE_READ}`;

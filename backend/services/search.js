@@ -16,9 +16,21 @@ const readCursor = cursor => {
 	return { chord: Number(chord), id };
 };
 
-const present = ({ chord, ...provider }) => {
-	const distanceM = Math.round(chordToMetres(chord));
-	return { ...provider, distanceM, etaMinutes: estimateArrival(distanceM) };
+const present = row => {
+	const distanceM = Math.round(chordToMetres(row.chord));
+	return {
+		id: row.id,
+		businessName: row.businessName,
+		kind: row.kind,
+		distanceM,
+		etaMinutes: estimateArrival(distanceM),
+		price: row.price,
+		currency: row.currency,
+		ratingAvg: row.ratingAvg,
+		ratingCount: row.ratingCount,
+		lat: row.lat,
+		lng: row.lng,
+	};
 };
 
 /** One page of the providers within 50 km who can take this job, nearest first. */

@@ -81,6 +81,29 @@ test("those who come, go and move between pages shift nobody else", async () => 
 	);
 });
 
+test("a full page is gzipped for those who accept it, and for nobody else", async () => {
+	const pin = emptySpot();
+	await seedProviders(spiral(pin, 50));
+	const query = new URLSearchParams({
+		...pin,
+		vehicleType: "car",
+		problemType: "flat_tyre",
+	});
+	const expected = await search(customer, pin);
+	for (const [accepted, used] of [
+		["br, gzip", "gzip"],
+		["gzip;q=0", null],
+		["identity", null],
+	]) {
+		const response = await fetch(`${app.url}/providers?${query}`, {
+			headers: { authorization: `Bearer ${customer.token}`, "accept-encoding": accepted },
+		});
+		assert.equal(response.headers.get("content-encoding"), used);
+		assert.match(response.headers.get("vary"), /Accept-Encoding/);
+		assert.deepEqual(await response.json(), expected);
+	}
+});
+
 test("a cursor that the server never gave is refused", async () => {
 	const id = "00000000-0000-0000-0000-000000000000";
 	for (const cursor of ["1", "abc", `NaN_${id}`, `1e999_${id}`, "0.001_x", `0_${id}'`]) {
