@@ -19,6 +19,12 @@ const MOTORCYCLE = {
 	year: 2021,
 };
 
+// Otherwise each would show as a toast, over the header.
+const acknowledgeAll = async person => {
+	const { items } = await person.get("/notifications");
+	for (const { id } of items) await person.post(`/notifications/${id}/ack`);
+};
+
 /** A customer with two vehicles, a remembered card, and a refunded and a completed request. */
 const regular = async scenes => {
 	const customer = await scenes.customer({ fullName: "Test Customer" });
@@ -33,8 +39,7 @@ const regular = async scenes => {
 	await busy.post(`/requests/${refused.id}/refuse`);
 	await scenes.until(customer, refused, "refunded");
 	await scenes.requestAt("completed", customer, await scenes.provider());
-	for (const { id } of (await customer.get("/notifications")).items)
-		await customer.post(`/notifications/${id}/ack`);
+	await acknowledgeAll(customer);
 	return customer;
 };
 
@@ -189,4 +194,32 @@ test("an operator who signs in here is pointed to the back office", async ({
 }) => {
 	await openApp(page, await scenes.operator());
 	await expect(text(page, "Operators work in the back office")).toBeVisible();
+});
+
+test("the app reopens on an open job, which is rated once it is completed", async ({
+	page,
+	scenes,
+}) => {
+	const [customer, provider] = [await scenes.customer(), await scenes.provider()];
+	const { id } = await scenes.requestAt("arrived", customer, provider);
+	await acknowledgeAll(customer);
+	await openApp(page, customer, { spot: provider.spot });
+	await expect(heading(page, "Request status")).toBeVisible();
+	await button(page, "Back").click();
+	await page.getByRole("radio", { name: "Out of fuel" }).click();
+	await expectAccessible(page, "home-open-request");
+	await page.getByRole("button", { name: /Request in progress/ }).click();
+
+	await provider.post(`/requests/${id}/complete`);
+	await page.getByRole("button", { name: /^Rate/ }).click();
+	await page.getByRole("radio", { name: "4 out of 5" }).click();
+	await fill(page, { "Comment (optional)": "Here in ten minutes" });
+	await expectAccessible(page, "rate-job");
+	await button(page, "Send rating").click();
+
+	await expect(heading(page, "Request status")).toBeVisible();
+	expect((await customer.get(`/requests/${id}`)).rating).toEqual({
+		stars: 4,
+		comment: "Here in ten minutes",
+	});
 });

@@ -14,12 +14,12 @@ export const Banner = ({
 	action,
 	...rest
 }) => {
-	const { tint, edge } = useTheme().tones[tone];
+	const { wash, edge } = useTheme().tones[tone];
 	return (
 		<Row
 			wrap
 			gap={0}
-			style={[styles.banner, { backgroundColor: tint, borderColor: edge }]}
+			style={[styles.banner, { backgroundColor: wash, borderColor: edge }]}
 			{...rest}
 		>
 			<Row gap={10} style={styles.notice}>

@@ -69,7 +69,7 @@ const useStyles = themedStyles(({ colors, tones }) => ({
 	secondary: { backgroundColor: colors.well },
 	quiet: { minHeight: TOUCH },
 	danger: {
-		backgroundColor: tones.red.tint,
+		backgroundColor: tones.red.wash,
 		borderWidth: 1,
 		borderColor: tones.red.edge,
 	},

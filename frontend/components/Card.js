@@ -8,7 +8,7 @@ export const Card = ({ tone, chosen, style, ...rest }) => {
 	const { tones } = useTheme();
 	const Frame = rest.onPress ? Touchable : View;
 	const tinted = tone && {
-		backgroundColor: tones[tone].tint,
+		backgroundColor: tones[tone].wash,
 		borderColor: tones[tone].edge,
 	};
 	return (

@@ -53,7 +53,7 @@ export const Toasts = () => {
 	return <Toast config={config} visibilityTime={3000} topOffset={top + space.gap} />;
 };
 
-const useStyles = themedStyles(({ colors, tones }) => ({
+const useStyles = themedStyles(({ dark, colors, tones }) => ({
 	pill: {
 		flexDirection: "row",
 		alignItems: "center",
@@ -66,7 +66,7 @@ const useStyles = themedStyles(({ colors, tones }) => ({
 		borderRadius: radius.sheet,
 		borderWidth: 1,
 		borderColor: tones.muted.edge,
-		backgroundColor: colors.card,
+		backgroundColor: dark ? colors.well : colors.card,
 		boxShadow: `0px 8px 24px -6px ${colors.scrim}`,
 	},
 	words: { flexShrink: 1 },

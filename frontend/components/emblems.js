@@ -2,7 +2,7 @@
 
 export const PROBLEM_EMBLEMS = {
 	accident: { icon: "accident", tone: "red" },
-	brakes_clutch: { icon: "brakes", tone: "amber" },
+	brakes_clutch: { icon: "brakes", tone: "red" },
 	fuel: { icon: "fuel", tone: "green" },
 	towing: { icon: "towTruck", tone: "blue" },
 	flat_tyre: { icon: "tyre", tone: "amber" },

@@ -59,4 +59,4 @@ export { default as fuel } from "@mdi/svg/svg/gas-station.svg";
 export { default as motorcycle } from "@mdi/svg/svg/motorbike.svg";
 export { default as plate } from "@mdi/svg/svg/card-text-outline.svg";
 export { default as towTruck } from "@mdi/svg/svg/tow-truck.svg";
-export { default as tyre } from "@mdi/svg/svg/tire.svg";
+export { default as tyre } from "@mdi/svg/svg/car-tire-alert.svg";

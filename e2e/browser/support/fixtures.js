@@ -25,6 +25,8 @@ export const openApp = async (page, person, { spot, accuracy = 10 } = {}) => {
 			{ token: person.token, userId: person.id },
 		);
 	}
+	// A tab behind another draws a few frames a second, and every click waits for two.
+	await page.bringToFront();
 	await page.goto(APP);
 	return page;
 };
@@ -58,6 +60,7 @@ const fadesEnded = page =>
  * names a folder, it also saves a picture of each under `name`.
  */
 export const expectAccessible = async (page, name) => {
+	await page.bringToFront();
 	for (const colorScheme of ["dark", "light"]) {
 		await page.emulateMedia({ colorScheme });
 		await page.evaluate(

@@ -27,7 +27,7 @@ export const ResetPasswordScreen = ({ route }) => {
 			submitTitle={t("account.reset.submit")}
 			below={<ResendButton mutation={useForgotPasswordMutation()} body={{ phone }} />}
 		>
-			<CodeInput {...form.field("code", "password")} />
+			<CodeInput hint={t("account.reset.codeHint")} {...form.field("code", "password")} />
 			<NewPasswordInput
 				label={t("account.fields.newPassword")}
 				{...form.field("password")}
