@@ -15,6 +15,8 @@ export const PRECISE_M = 100;
 const WANDER_M = 25;
 // On the move, this leaves each search time to be answered on a weak signal.
 const FOLLOW_EVERY_MS = 10_000;
+// A car covers over a kilometre in this time, so an older fix needs a live one to back it.
+const UNCONFIRMED_MS = 60_000;
 
 const sharpens = (held, next) =>
 	next.accuracyM < held.accuracyM / 2 ||
@@ -79,6 +81,7 @@ export const locate = () => (dispatch, getState) => {
 		if (fix && !stopped) dispatch(fixTaken({ fix, stale: fix.dated || !isRecent(fix) }));
 	};
 	const giveUp = () => {
+		if (read().fix && Date.now() - read().seenAt > UNCONFIRMED_MS) dispatch(fixAged());
 		if (!read().fix || read().stale) dispatch(waitEnded(true));
 	};
 

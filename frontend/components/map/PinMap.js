@@ -39,21 +39,8 @@ const useEcho = () => {
  * the pin. `frame` is the points to show (see `useCamera`), `inset` the `{ top, bottom }` pixels
  * that other things cover, and `still` turns gestures off. `label` is for screen readers.
  */
-export const PinMap = ({
-	pin,
-	rough,
-	markers = NONE,
-	ringM,
-	accuracyM,
-	frame,
-	frameKey,
-	inset,
-	still,
-	label,
-	onMovePin,
-	onPressMarker,
-	style,
-}) => {
+export const PinMap = ({ pin, markers = NONE, inset, still, label, style, ...props }) => {
+	const { rough, ringM, accuracyM, onMovePin, onPressMarker } = props;
 	const { colors, tones, dark } = useTheme();
 	const map = useRef(null);
 	const [loaded, setLoaded] = useState(false);
@@ -61,7 +48,8 @@ export const PinMap = ({
 	const [lngSpan, setLngSpan] = useState(null);
 	const ready = loaded && width > 0;
 	const { box, place } = useCamera({
-		...{ pin, markers, frame, frameKey, onMovePin, ready },
+		...props,
+		...{ pin, markers, ready },
 		leastSpanM: LEAST_SPAN_M,
 		show: next => map.current.animateToRegion(toRegion(next), 350),
 	});
@@ -124,7 +112,7 @@ export const PinMap = ({
 				{shown.map(marker => (
 					<Marker
 						// Android keeps a picture of a marker, which a new key has it take again.
-						key={[marker.key, marker.label, marker.chosen, marker.faded, dark].join()}
+						key={[marker.markId, marker.label, marker.chosen, marker.faded, dark].join()}
 						coordinate={toCoordinate(marker)}
 						anchor={CENTRED}
 						zIndex={layerOf(marker)}

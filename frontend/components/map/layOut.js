@@ -56,7 +56,7 @@ export const layOut = ({ pin, markers, names = [], sight, pixelsPerDegree }) => 
 	const boxAt = (point, size) => ({ ...offsetOf(point, pin, pixelsPerDegree), ...size });
 	const add = (marker, form, box, boxes = taken) => {
 		boxes.push(box);
-		marks.push({ ...marker, form, key: `${marker.id} ${form}` });
+		marks.push({ ...marker, form, markId: `${marker.id} ${form}` });
 	};
 
 	const chosenFirst = [

@@ -23,24 +23,9 @@ const uncovered = (view, top, bottom) => ({
 });
 
 /** `PinMap` in a browser. */
-export const LeafletMap = ({
-	pin,
-	rough,
-	markers = NONE,
-	ringM,
-	accuracyM,
-	frame,
-	frameKey,
-	inset,
-	still,
-	label,
-	onMovePin,
-	onPressMarker,
-	land,
-	towns,
-	tiles,
-	onView,
-}) => {
+export const LeafletMap = ({ markers = NONE, land, towns, tiles, onView, ...props }) => {
+	const { pin, rough, ringM, accuracyM, inset, still, label, onMovePin, onPressMarker } =
+		props;
 	const { t } = useTranslation();
 	const { colors, tones } = useTheme();
 	const styles = useStyles();
@@ -48,7 +33,8 @@ export const LeafletMap = ({
 	const { top = 0, bottom = 0 } = inset ?? {};
 
 	const { place } = useCamera({
-		...{ pin, markers, frame, frameKey, onMovePin },
+		...props,
+		markers,
 		leastSpanM: LEAST_SPAN_M[tiles ? "tiles" : "drawn"],
 		ready: sized,
 		show: ({ lat, lng, latSpan, lngSpan }) =>
@@ -146,7 +132,7 @@ export const LeafletMap = ({
 					))}
 					{shown.marks.map(marker => (
 						<Mark
-							key={marker.key}
+							key={marker.markId}
 							{...at(marker)}
 							layer={layerOf(marker)}
 							onPress={onPressMarker && (() => onPressMarker(marker.id))}

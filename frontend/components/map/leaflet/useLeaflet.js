@@ -32,6 +32,8 @@ export const useLeaflet = still => {
 				doubleClickZoom: false,
 				// Leaflet's zoom transition throws if the map is removed while it runs.
 				zoomAnimation: false,
+				// The observer below does this; Leaflet's own timer outlives a removed map.
+				trackResize: false,
 				preferCanvas: true,
 				zoomSnap: 0.25,
 				minZoom: 2,

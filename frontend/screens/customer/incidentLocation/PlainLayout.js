@@ -11,7 +11,8 @@ export const PlainLayout = ({ pin, heading, header, onType, ...listProps }) => {
 	return (
 		<Screen
 			scroll={false}
-			{...heading}
+			title={t("search.choose")}
+			subtitle={heading.title}
 			actions={
 				<IconButton
 					icon="locate"
@@ -46,5 +47,5 @@ export const PlainLayout = ({ pin, heading, header, onType, ...listProps }) => {
 };
 
 const styles = StyleSheet.create({
-	place: { gap: space.small, paddingVertical: space.gap },
+	place: { gap: space.small, paddingVertical: space.small },
 });

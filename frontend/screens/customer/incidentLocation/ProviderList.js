@@ -46,8 +46,7 @@ export const ProviderList = ({
 	const scroller = useRef(null);
 	const [retry, setRetry] = useState(null);
 
-	const scrollTo = index =>
-		scroller.current.scrollToIndex({ index, viewOffset: GAP / 2 });
+	const scrollTo = index => scroller.current.scrollToIndex({ index, viewOffset: GAP });
 	useImperativeHandle(ref, () => ({
 		reveal: id => scrollTo(rows.findIndex(row => row.id === id)),
 	}));
@@ -130,7 +129,7 @@ export const ProviderList = ({
 };
 
 const styles = StyleSheet.create({
-	content: { paddingHorizontal: space.gutter, paddingTop: space.tight },
+	content: { paddingHorizontal: space.gutter, paddingTop: GAP },
 	// Padding, because the list leaves a `gap` out when it works out where its rows are.
 	cell: { paddingBottom: GAP },
 	end: { padding: space.small },

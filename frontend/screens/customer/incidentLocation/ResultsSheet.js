@@ -42,7 +42,7 @@ const Handle = () => {
 	const narrow = useNarrow();
 	const { snapToIndex } = useBottomSheet();
 	return (
-		<View>
+		<View style={styles.handle}>
 			<Pressable
 				role="button"
 				aria-label={t(raised ? "search.lower" : "search.raise")}
@@ -126,6 +126,7 @@ const useStyles = themedStyles(({ colors, dark }) => ({
 		boxShadow: `0px 0px 0px 1px ${colors.map.tagEdge}, 0px -6px 20px ${colors.shade}`,
 		pointerEvents: "none",
 	},
+	handle: { borderBottomWidth: 1, borderColor: colors.border },
 	// It lies under the whole heading, so that a tap anywhere there moves the sheet.
 	grip: { position: "absolute", inset: 0, alignItems: "center", paddingTop: space.small },
 	bar: { width: 40, height: 4, borderRadius: 2, backgroundColor: colors.inputBorder },
