@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from "react-native";
+import { StyleSheet } from "react-native";
+import { useColorScheme } from "./colorScheme";
 import { day, night } from "./palettes";
 
 /** `{ dark, colors, tones, shadow }` for the system's light or dark setting. */
