@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 import { radius, space, TOUCH, useTheme } from "../theme";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
@@ -15,6 +16,13 @@ export const Banner = ({
 	...rest
 }) => {
 	const { wash, edge } = useTheme().tones[tone];
+	const spoken = rest["aria-live"] && [title, message].filter(Boolean).join(". ");
+	useEffect(() => {
+		// iOS has no live regions.
+		if (spoken && Platform.OS === "ios")
+			AccessibilityInfo.announceForAccessibility(spoken);
+	}, [spoken]);
+
 	return (
 		<Row
 			wrap

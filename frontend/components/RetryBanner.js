@@ -1,19 +1,11 @@
-import { useContext, useEffect } from "react";
+import { useContext } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Platform } from "react-native";
 import { Banner } from "./Banner";
 import { OfflineContext } from "./OfflineContext";
 
 /** Shows a failed call's `error`, or nothing. Retry is offered where trying again can help. */
 export const ErrorBanner = ({ error, onRetry, retrying }) => {
 	const { t } = useTranslation();
-	const message = error?.message;
-	useEffect(() => {
-		// iOS has no live regions.
-		if (message && Platform.OS === "ios")
-			AccessibilityInfo.announceForAccessibility(message);
-	}, [message]);
-
 	if (!error) return null;
 	const retry = { title: t("common.retry"), onPress: onRetry, loading: retrying };
 	return (
@@ -22,7 +14,7 @@ export const ErrorBanner = ({ error, onRetry, retrying }) => {
 			aria-live="polite"
 			icon={error.status ? "alert" : "offline"}
 			tone={error.status ? "red" : "amber"}
-			message={message}
+			message={error.message}
 			action={onRetry && error.retryable !== false ? retry : undefined}
 		/>
 	);

@@ -29,6 +29,8 @@ export const Screen = ({
 			{scroll ? (
 				<ScrollView
 					ref={scrollRef}
+					// A keyboard must be able to scroll a body that holds no control.
+					tabIndex={0}
 					keyboardShouldPersistTaps="handled"
 					refreshControl={refreshControl}
 					contentContainerStyle={[

@@ -4,7 +4,7 @@ import { selectMustPoll } from "../store/push";
 import { requestsApi, useGetRequestQuery } from "../store/requests";
 
 const POLL_MS = STATUS_POLL_SECONDS * 1000;
-const PAYMENT_POLL_MS = 1000;
+const PAYMENT_POLL_MS = 3000;
 
 /** A status query's `pollingInterval`: 15 s if notifications are off or the channel is down. */
 export const useStatusPolling = () => (useSelector(selectMustPoll) ? POLL_MS : 0);

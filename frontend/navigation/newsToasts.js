@@ -1,5 +1,6 @@
 import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
 import { AppState } from "react-native";
+import Toast from "react-native-toast-message";
 import { showToast, STATUS_EMBLEMS } from "../components";
 import { watchForeground } from "../services/connectivity";
 
@@ -36,6 +37,7 @@ const hold = ms =>
 export const createNewsToasts = onPress => {
 	let freeAt = 0;
 	let stopped = false;
+	let alerting = null;
 	const canShow = () => !stopped && AppState.currentState === "active";
 
 	return {
@@ -56,10 +58,18 @@ export const createNewsToasts = onPress => {
 			});
 			notificationAsync(haptic).catch(() => {});
 			freeAt = Date.now() + holdMs;
+			alerting = kind === "new_request" ? { ...news, until: Date.now() + staysMs } : null;
 			return true;
+		},
+		/** A new request's long toast has done its work once that request is on screen. */
+		noteOpened: requestId => {
+			if (!alerting || alerting.requestId !== requestId) return;
+			if (Date.now() < alerting.until) Toast.hide();
+			alerting = null;
 		},
 		stop: () => {
 			stopped = true;
+			Toast.hide();
 		},
 	};
 };

@@ -11,13 +11,15 @@ import { createNewsToasts } from "./newsToasts";
 
 const SCREENS = { customer: "RequestStatus", provider: "RequestDetail" };
 
+const requestOnScreen = () => navigationRef.getCurrentRoute()?.params?.requestId;
+
 const openRequest = (role, requestId) => {
 	if (!navigationRef.isReady()) {
 		const stopWaiting = navigationRef.addListener("ready", () => {
 			stopWaiting();
 			openRequest(role, requestId);
 		});
-	} else if (navigationRef.getCurrentRoute()?.params?.requestId !== requestId) {
+	} else if (requestOnScreen() !== requestId) {
 		navigationRef.navigate(SCREENS[role], { requestId });
 	}
 };
@@ -36,6 +38,7 @@ export const useNotifications = () => {
 			toasts.stop,
 			dispatch(followNotifications(toasts.show)),
 			tray.onTap(open),
+			navigationRef.addListener("state", () => toasts.noteOpened(requestOnScreen())),
 		];
 		return () => stops.forEach(stop => stop());
 	}, [dispatch, id, role]);

@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { Checkbox, ChoiceField } from "../../../components";
+import { StyleSheet, View } from "react-native";
+import { Checkbox, ChoiceField, Field, Summary } from "../../../components";
+import { space } from "../../../theme";
 
 /** The remembered card or another, and consent to remember a new one. */
 export const CardChoice = ({ remembered, newCard, rememberCard, onChange }) => {
@@ -15,14 +17,22 @@ export const CardChoice = ({ remembered, newCard, rememberCard, onChange }) => {
 		{ value: "new", icon: "add", title: t("payment.anotherCard") },
 	];
 	return (
-		<>
-			{options && (
+		<View style={styles.choice}>
+			{options ? (
 				<ChoiceField
 					label={t("payment.payWith")}
 					options={options}
 					value={newCard ? "new" : "remembered"}
 					onChange={choice => onChange("newCard", choice === "new")}
 				/>
+			) : (
+				<Field label={t("payment.payWith")}>
+					<Summary
+						icon="card"
+						title={t("payment.card")}
+						subtitle={t("payment.cardHint")}
+					/>
+				</Field>
 			)}
 			{newCard && (
 				<Checkbox
@@ -31,6 +41,10 @@ export const CardChoice = ({ remembered, newCard, rememberCard, onChange }) => {
 					onChange={value => onChange("rememberCard", value)}
 				/>
 			)}
-		</>
+		</View>
 	);
 };
+
+const styles = StyleSheet.create({
+	choice: { gap: space.tight },
+});

@@ -1,6 +1,6 @@
-import { BUSY_STATUSES, unservedCause } from "@roadside/rules";
+import { BUSY_STATUSES, UNANSWERED_STATUSES, unservedCause } from "@roadside/rules";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 import { Card, Row, STATUS_EMBLEMS, StatusChip, Text } from "../../../components";
 import { useSecondsLeft } from "../../../hooks/useSecondsLeft";
@@ -10,6 +10,7 @@ import {
 	formatRefusalReason,
 } from "../../../locales/format";
 import { AnswerCountdown } from "../../shared/AnswerCountdown";
+import { ApproachMap } from "./ApproachMap";
 import { Headline } from "./Headline";
 import { ProviderRow } from "./ProviderRow";
 import { RefundRow } from "./RefundRow";
@@ -56,7 +57,7 @@ const Arrival = ({ request: { etaMinutes, distanceM } }) => {
 				</Text>
 				<StatusChip status="accepted" />
 			</Row>
-			<Text variant="hero" style={ESTIMATE}>
+			<Text variant="hero" style={styles.estimate}>
 				{formatMinutes(etaMinutes)}
 			</Text>
 			<Text tone="muted">
@@ -74,15 +75,23 @@ export const StatusCard = ({ request }) => {
 		<Card>
 			{onTheWay ? <Arrival request={request} /> : <Situation request={request} />}
 			<AnswerCountdown request={request} label={t("request.timeLeft")} />
+			{UNANSWERED_STATUSES.includes(request.status) && (
+				<Text variant="caption" tone="muted">
+					{t("request.promise")}
+				</Text>
+			)}
 			{BUSY_STATUSES.includes(request.status) && (
 				<>
 					<Divider />
 					<ProviderRow provider={request.provider} />
 				</>
 			)}
+			{onTheWay && <ApproachMap {...request} />}
 			<RefundRow request={request} />
 		</Card>
 	);
 };
 
-const ESTIMATE = { fontSize: 44, lineHeight: 52, letterSpacing: -1.4 };
+const styles = StyleSheet.create({
+	estimate: { fontSize: 44, lineHeight: 52, letterSpacing: -1.4 },
+});

@@ -39,15 +39,15 @@ const Step = ({ step: { status, at }, next, first }) => {
 				<Mark status={status} done={Boolean(at)} next={next} />
 			</View>
 			<Text
-				variant={at || next ? "strong" : "body"}
-				tone={at || next ? "text" : "muted"}
+				variant={at ? "strong" : "body"}
+				tone={at ? "text" : "muted"}
 				style={styles.title}
 			>
 				{title}
 			</Text>
-			{Boolean(at) && (
-				<Text variant="small" tone="muted" style={styles.time}>
-					{time}
+			{Boolean(at || next) && (
+				<Text variant="small" tone={at ? "muted" : "blue"} style={styles.time}>
+					{time ?? t("request.timeline.next")}
 				</Text>
 			)}
 		</Row>
@@ -94,10 +94,10 @@ export const Timeline = ({ request }) => {
 	);
 };
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, tones }) => ({
 	step: { alignItems: "flex-end" },
 	rail: { alignSelf: "stretch", alignItems: "center", justifyContent: "flex-end" },
-	line: { flexGrow: 1, width: 2, minHeight: 14, backgroundColor: colors.well },
+	line: { flexGrow: 1, width: 2, minHeight: 14, backgroundColor: tones.muted.edge },
 	travelled: { backgroundColor: colors.green },
 	mark: {
 		width: MARK,
@@ -106,8 +106,8 @@ const useStyles = themedStyles(({ colors }) => ({
 		alignItems: "center",
 		justifyContent: "center",
 	},
-	hollow: { borderWidth: 2, borderColor: colors.well },
-	next: { borderWidth: 7, borderColor: colors.fill },
+	hollow: { borderWidth: 2, borderColor: tones.muted.edge },
+	next: { borderColor: colors.fill, backgroundColor: tones.blue.tint },
 	title: { flex: 1, paddingBottom: 2 },
 	time: { paddingBottom: 3, fontVariant: ["tabular-nums"] },
 }));
