@@ -41,7 +41,7 @@ test("Check 10: Wallet", async ({ page, scenes }) => {
 	await button(page, "Job completed").click();
 	await expect(text(page, "$90.00 was added to your wallet.")).toBeVisible();
 	await expect(text(page, "$100.00")).toBeVisible();
-	await expectAccessible(page, "job-completed");
+	await expectAccessible(page, "outcome-completed");
 
 	await button(page, "Back to dashboard").click();
 	await button(page, "Wallet, $90.00").click();

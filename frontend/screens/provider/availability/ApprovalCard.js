@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { Button, Summary } from "../../../components";
+import { Button, Card, Summary } from "../../../components";
 import { Quote } from "../Quote";
-import { TintedCard } from "./TintedCard";
 
 const EMBLEMS = {
 	pending: { icon: "hourglass", tone: "amber" },
@@ -18,7 +17,7 @@ export const ApprovalCard = ({ profile, onEdit }) => {
 	const { t } = useTranslation();
 	const state = isTurnedDown(profile) ? "turnedDown" : profile.status;
 	return (
-		<TintedCard tone={EMBLEMS[state].tone} aria-live="polite">
+		<Card tone={EMBLEMS[state].tone} aria-live="polite">
 			<Summary
 				{...EMBLEMS[state]}
 				title={t(`provider.approval.${state}.title`)}
@@ -28,6 +27,6 @@ export const ApprovalCard = ({ profile, onEdit }) => {
 			{onEdit && state === "turnedDown" && (
 				<Button title={t("provider.approval.turnedDown.action")} onPress={onEdit} />
 			)}
-		</TintedCard>
+		</Card>
 	);
 };

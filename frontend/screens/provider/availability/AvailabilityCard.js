@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ErrorBanner, Summary, Text } from "../../../components";
+import { Card, ErrorBanner, Summary, Text } from "../../../components";
 import { usePulse } from "../../../hooks/useHeartbeat";
 import { useLocate } from "../../../hooks/useLocate";
 import { formatTime } from "../../../locales/format";
@@ -9,7 +9,6 @@ import { useTheme } from "../../../theme";
 import { LocationTrouble } from "../LocationTrouble";
 import { AvailableSwitch } from "./AvailableSwitch";
 import { HeartbeatTrouble } from "./HeartbeatTrouble";
-import { TintedCard } from "./TintedCard";
 import { judgeVisibility } from "./visibility";
 
 const EMBLEMS = {
@@ -47,7 +46,7 @@ export const AvailabilityCard = ({ profile }) => {
 
 	return (
 		<>
-			<TintedCard tone={emblem.tone}>
+			<Card tone={emblem.tone}>
 				<View accessible aria-live="polite">
 					<Summary
 						{...emblem}
@@ -69,7 +68,7 @@ export const AvailabilityCard = ({ profile }) => {
 						{t("provider.availability.keepOpen")}
 					</Text>
 				)}
-			</TintedCard>
+			</Card>
 			<ErrorBanner error={failure} onRetry={() => change(!available)} />
 			{!available && (
 				<LocationTrouble
