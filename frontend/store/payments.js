@@ -1,6 +1,6 @@
 import { callApi } from "../services/http";
 import { api } from "./api";
-import { refreshRequest, requestsApi } from "./requests";
+import { requestsApi } from "./requests";
 
 const { createIncident, editIncidentNote, createRequest, payRequest, cancelRequest } =
 	requestsApi.endpoints;
@@ -44,8 +44,7 @@ export const awaitOutcome = (requestId, isSettled, signal) => async dispatch => 
 					{ endpointName: "getRequest", arg: requestId, value: request },
 				]),
 			);
-			dispatch(refreshRequest(requestId));
-			dispatch(api.util.invalidateTags(["Me"]));
+			dispatch(api.util.invalidateTags(["Requests", "Me"]));
 			return request;
 		}
 		await new Promise(resolve => setTimeout(resolve, LOOK_AGAIN_MS));

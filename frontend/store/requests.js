@@ -11,13 +11,10 @@ const tagsAbout = requestId => [
 export const refreshRequest = requestId => api.util.invalidateTags(tagsAbout(requestId));
 
 // A refused or unanswered call refreshes too: the screen follows the server, not the tap.
-const actingOnRequest = (build, action, extraTags = []) =>
+const actingOnRequest = (build, action, tagsOf = tagsAbout) =>
 	build.mutation({
 		query: ({ requestId, ...body }) => post(`/requests/${requestId}/${action}`, body),
-		invalidatesTags: (_result, _error, { requestId }) => [
-			...tagsAbout(requestId),
-			...extraTags,
-		],
+		invalidatesTags: (_result, _error, { requestId }) => tagsOf(requestId),
 		onQueryStarted: ({ requestId }, { dispatch, queryFulfilled }) =>
 			queryFulfilled.then(
 				({ data }) =>
@@ -54,11 +51,9 @@ export const requestsApi = api.injectEndpoints({
 				data: { note },
 			}),
 		}),
-		createRequest: build.mutation({
-			query: booking => post("/requests", booking),
-			invalidatesTags: ["Requests"],
-		}),
-		payRequest: actingOnRequest(build, "pay", ["Me"]),
+		// Lists wait for the payment's outcome, so that on a weak signal they do not delay it.
+		createRequest: build.mutation({ query: booking => post("/requests", booking) }),
+		payRequest: actingOnRequest(build, "pay", id => [{ type: "Request", id }]),
 		markReceived: actingOnRequest(build, "received"),
 		acceptRequest: actingOnRequest(build, "accept"),
 		refuseRequest: actingOnRequest(build, "refuse"),
