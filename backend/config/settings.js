@@ -10,6 +10,7 @@ const integer = (min, max) => {
 const webAddress = z
 	.url({ protocol: /^https?$/, error: "must be an http:// or https:// address" })
 	.transform(url => url.replace(/\/+$/, ""));
+const dialled = text.regex(/^\+?\d{2,15}$/, "must be digits");
 const commaList = text.transform(list => list.split(",").map(item => item.trim()));
 const built = name => fileURLToPath(new URL(`../../dist/${name}`, import.meta.url));
 
@@ -70,10 +71,12 @@ export const SETTINGS = {
 	ANSWER_TIMEOUT_SECONDS: integer(1, 86_400)
 		.default(300)
 		.describe("How long a provider has to answer a paid request."),
-	EMERGENCY_NUMBER: text
-		.regex(/^\+?\d{2,15}$/, "must be digits")
+	EMERGENCY_NUMBER: dialled
 		.optional()
 		.describe("The number behind the emergency call button. By default the country's."),
+	SUPPORT_PHONE: dialled
+		.optional()
+		.describe("The number that a suspended provider is offered to call."),
 	RATE_LIMIT_SCALE: z.coerce
 		.number("must be a number")
 		.positive("must be more than 0")

@@ -16,6 +16,7 @@ export const publicSettings = () => ({
 	commissionBps: settings.COMMISSION_BPS,
 	answerTimeoutSeconds: settings.ANSWER_TIMEOUT_SECONDS,
 	emergencyNumber: settings.EMERGENCY_NUMBER ?? usualEmergencyNumber(),
+	supportPhone: settings.SUPPORT_PHONE ?? null,
 	tileUrl: settings.TILE_URL ?? null,
 	tileAttribution: settings.TILE_ATTRIBUTION ?? null,
 });

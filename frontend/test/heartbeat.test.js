@@ -277,6 +277,9 @@ describe("with the app open", () => {
 		passTime(BEAT_MS);
 		await act(() => deliver(provider.spot));
 		await screen.findByText("Account suspended");
+		Linking.openURL.mockResolvedValueOnce(true);
+		await tap("Call Roadside");
+		expect(Linking.openURL).toHaveBeenLastCalledWith("tel:+12025550199");
 		await taskRuns(false);
 	});
 });

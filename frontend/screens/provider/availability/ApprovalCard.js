@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Button, Card, Summary } from "../../../components";
+import { useConfig } from "../../../hooks/useConfig";
+import { CallButton } from "../../shared/CallButton";
 import { Quote } from "../Quote";
 
 const EMBLEMS = {
@@ -15,6 +17,7 @@ export const isTurnedDown = ({ status, statusReason }) =>
 /** What a provider who is not approved should know and do. `onEdit` adds a way to Profile. */
 export const ApprovalCard = ({ profile, onEdit }) => {
 	const { t } = useTranslation();
+	const { supportPhone } = useConfig();
 	const state = isTurnedDown(profile) ? "turnedDown" : profile.status;
 	return (
 		<Card tone={EMBLEMS[state].tone} aria-live="polite">
@@ -22,6 +25,12 @@ export const ApprovalCard = ({ profile, onEdit }) => {
 				{...EMBLEMS[state]}
 				title={t(`provider.approval.${state}.title`)}
 				subtitle={t(`provider.approval.${state}.hint`)}
+				end={
+					state === "suspended" &&
+					supportPhone && (
+						<CallButton name={t("provider.approval.support")} phone={supportPhone} />
+					)
+				}
 			/>
 			<Quote label={t("provider.approval.reason")} text={profile.statusReason} />
 			{onEdit && state === "turnedDown" && (
