@@ -10,7 +10,7 @@ import {
 	formatRefusalReason,
 } from "../../../locales/format";
 import { AnswerCountdown } from "../../shared/AnswerCountdown";
-import { ApproachMap } from "./ApproachMap";
+import { RequestMap } from "../../shared/RequestMap";
 import { Headline } from "./Headline";
 import { ProviderRow } from "./ProviderRow";
 import { RefundRow } from "./RefundRow";
@@ -86,7 +86,7 @@ export const StatusCard = ({ request }) => {
 					<ProviderRow provider={request.provider} />
 				</>
 			)}
-			{onTheWay && <ApproachMap {...request} />}
+			{onTheWay && <RequestMap request={request} label={t("request.arrival.map")} />}
 			<RefundRow request={request} />
 		</Card>
 	);

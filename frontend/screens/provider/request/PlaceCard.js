@@ -1,31 +1,19 @@
 import { formatCoordinates } from "@roadside/rules";
-import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card, Row, Text } from "../../../components";
 import { formatDistance, formatMinutes } from "../../../locales/format";
-import { radius, space } from "../../../theme";
-import { PlaceMap } from "../../shared/PlaceMap";
+import { space } from "../../../theme";
+import { RequestMap } from "../../shared/RequestMap";
 
 /** Where the breakdown is, and until arrival how far, with `action` beside that. */
 export const PlaceCard = ({ request, action }) => {
 	const { t } = useTranslation();
-	const { incident, provider, distanceM, etaMinutes, status } = request;
-	const { lat, lng } = provider;
-	const markers = useMemo(
-		() => (lat === null ? [] : [{ id: "provider", lat, lng, icon: "towTruck" }]),
-		[lat, lng],
-	);
+	const { incident, distanceM, etaMinutes, status } = request;
 
 	return (
 		<Card style={styles.card}>
-			<PlaceMap
-				still
-				label={t("provider.request.map")}
-				pin={incident}
-				markers={markers}
-				style={styles.map}
-			/>
+			<RequestMap request={request} label={t("provider.request.map")} />
 			<View style={styles.body}>
 				{distanceM !== null && status !== "arrived" && (
 					<Row wrap spread gap={space.small}>
@@ -53,6 +41,5 @@ export const PlaceCard = ({ request, action }) => {
 
 const styles = StyleSheet.create({
 	card: { padding: space.small, gap: space.tight },
-	map: { height: 170, borderRadius: radius.input },
 	body: { gap: space.gap, padding: space.small },
 });
