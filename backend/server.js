@@ -1,9 +1,9 @@
 import { once } from "node:events";
-import { createServer } from "node:http";
 import { createApp } from "./app.js";
 import { logger } from "./config/logger.js";
 import { loadSettings, settings } from "./config/settings.js";
 import { openSockets } from "./gateways/sockets.js";
+import { createHttpServer } from "./httpServer.js";
 import { checkCurrency } from "./services/providers.js";
 import { authenticate } from "./services/sessions.js";
 import { openStorage } from "./storage.js";
@@ -32,8 +32,7 @@ export const startServer = async (env, { mount } = {}) => {
 	};
 	try {
 		await checkCurrency();
-		// Longer than a proxy keeps an idle connection, and than a phone waits between polls.
-		const server = createServer({ keepAliveTimeout: 75_000 }, createApp(mount));
+		const server = createHttpServer(createApp(mount));
 		const closeSockets = openSockets(server, authenticate);
 		const stopWorkers = startWorkers();
 		undo.push(() => Promise.all([stopWorkers(), drain(server, closeSockets)]));
