@@ -18,16 +18,13 @@ export const insertSession = (user, days) =>
 		[user.id, user.passwordHash, days],
 	);
 
-export const isSessionLive = async id =>
-	Boolean(
-		await sqlOne("SELECT id FROM sessions WHERE id = $1 AND expires_at > now()", [id]),
-	);
-
-export const findEndedSessions = async ids => {
+/** For each id in turn, whether that session exists and has not expired. */
+export const areSessionsLive = async ids => {
+	// Behind a subquery the list's length is unknown, so the statement is planned only once.
 	const rows = await sql(
-		`SELECT id FROM unnest($1::uuid[]) AS asked (id)
-		WHERE NOT EXISTS (SELECT FROM sessions WHERE id = asked.id AND expires_at > now())`,
+		"SELECT id FROM sessions WHERE id = ANY ((SELECT $1::uuid[])::uuid[]) AND expires_at > now()",
 		[ids],
 	);
-	return rows.map(row => row.id);
+	const live = new Set(rows.map(row => row.id));
+	return ids.map(id => live.has(id));
 };

@@ -1,15 +1,11 @@
 import { createSecretKey } from "node:crypto";
+import DataLoader from "dataloader";
 import jwt from "jsonwebtoken";
 import { afterCommit, inTransaction } from "../config/database.js";
 import { settings } from "../config/settings.js";
 import { unauthorised } from "../errors.js";
 import { disconnectSessions, localSessionIds } from "../gateways/sockets.js";
-import {
-	Session,
-	findEndedSessions,
-	insertSession,
-	isSessionLive,
-} from "../models/Session.js";
+import { Session, areSessionsLive, insertSession } from "../models/Session.js";
 import { User, readOwnUser } from "../models/User.js";
 
 // A driver may not open the app for a year, and must not meet a sign-in form at the roadside.
@@ -34,10 +30,16 @@ const readClaims = token => {
 	}
 };
 
+// Calls that arrive together share one query. Nothing is remembered between them.
+const liveness = new DataLoader(areSessionsLive, {
+	cache: false,
+	batchScheduleFn: setImmediate,
+});
+
 /** The caller behind a token. The database is asked each time, so an ending bites at once. */
 export const authenticate = async token => {
 	const { sub, role, sid } = readClaims(token);
-	if (!(await isSessionLive(sid))) throw unauthorised();
+	if (!(await liveness.load(sid))) throw unauthorised();
 	return { id: sub, role, sessionId: sid };
 };
 
@@ -57,7 +59,9 @@ export const endSessions = where =>
 /** Closes this node's sockets whose session has expired, or ended while the nodes were apart. */
 export const disconnectEndedSessions = async () => {
 	const ids = localSessionIds();
-	if (ids.length) disconnectSessions(await findEndedSessions(ids));
+	if (!ids.length) return;
+	const live = await areSessionsLive(ids);
+	disconnectSessions(ids.filter((_, index) => !live[index]));
 };
 
 /** An endpoint names one device, so it leaves whoever used that device before. */
