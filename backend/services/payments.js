@@ -21,7 +21,7 @@ const WATCH_FAILED_SECONDS = 24 * 3600;
 // The longest that a paying customer waits when the webhook does not come.
 const CUSTOMER_WAITS_SECONDS = 15;
 
-export const LONGEST_WAIT_SECONDS = 3600;
+const LONGEST_WAIT_SECONDS = 3600;
 
 /** The longer something has been undecided, the less often the service is asked. */
 export const nextCheckSeconds = age =>

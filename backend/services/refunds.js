@@ -4,10 +4,20 @@ import { newServiceId, refundPayment } from "../gateways/payment.js";
 import { closeCases, openCase } from "../models/Case.js";
 import { Refund } from "../models/Refund.js";
 import { SYSTEM, move } from "./lifecycle.js";
-import { LONGEST_WAIT_SECONDS, nextCheckSeconds, underRequestLock } from "./payments.js";
+import { nextCheckSeconds, underRequestLock } from "./payments.js";
 
 const FAILURES_BEFORE_CASE = 5;
 const SLOW_REFUND_SECONDS = 3 * 24 * 3600;
+const LONGEST_WAIT_SECONDS = { unanswered: 30, refused: 24 * 3600 };
+
+const ageOf = (refund, request) => (request.now - refund.createdAt) / 1000;
+
+// Asking again costs nothing, so a refund goes out soon after an outage. But Hyperswitch
+// allows a payment only so many refunds, failed ones included, so those are spread out.
+const retryWait = (refund, request, wasRefused) =>
+	wasRefused && refund.failures >= FAILURES_BEFORE_CASE
+		? Math.min(Math.max(3 * ageOf(refund, request), 1), LONGEST_WAIT_SECONDS.refused)
+		: Math.min(2 ** (refund.failures - 1), LONGEST_WAIT_SECONDS.unanswered);
 
 const openRefundCase = ({ requestId }, reason) =>
 	openCase({ requestId, kind: "refund_failed", reason });
@@ -25,19 +35,19 @@ export const recordRefundSuccess = refund =>
 
 /** A new id is used only when the old one has surely failed: two could both succeed. */
 const recordFailure = (refund, { error, failedId }) =>
-	underRequestLock(refund, async () => {
+	underRequestLock(refund, async request => {
 		if (refund.state === "succeeded") return null;
 		const serviceId = failedId === refund.serviceId ? newServiceId() : refund.serviceId;
 		await refund.update({ failures: refund.failures + 1, error, serviceId });
 		if (refund.failures >= FAILURES_BEFORE_CASE) await openRefundCase(refund, error);
-		return Math.min(2 ** (refund.failures - 1), LONGEST_WAIT_SECONDS);
+		return retryWait(refund, request, Boolean(failedId));
 	});
 
 // Under the lock, or a case opened just as the refund succeeds would never be closed.
 const recordPending = refund =>
 	underRequestLock(refund, async request => {
 		if (refund.state === "succeeded") return null;
-		const age = (request.now - refund.createdAt) / 1000;
+		const age = ageOf(refund, request);
 		if (age > SLOW_REFUND_SECONDS) {
 			await openRefundCase(refund, "The refund is still pending.");
 		}

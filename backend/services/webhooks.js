@@ -19,11 +19,14 @@ const onPayment = async report => {
 	await recordPayment(report);
 };
 
-// A failure is left to the refund's own job, which is about to ask.
+// A failure is left to the refund's own job, which is about to ask. A whole refund that was
+// made by hand, under another id, settles ours too.
 const onRefund = async report => {
-	const refund = await Refund.findOne({ where: { serviceId: report.id } });
+	const refund = await Refund.findByPk(report.paymentId);
 	if (!refund || report.state !== "succeeded") return;
-	requireSameSum(await Payment.findByPk(refund.paymentId), report);
+	const payment = await Payment.findByPk(refund.paymentId);
+	if (report.id !== refund.serviceId && !isSameSum(payment, report)) return;
+	requireSameSum(payment, report);
 	await recordRefundSuccess(refund);
 };
 
@@ -32,6 +35,6 @@ export const receiveWebhook = async (rawBody, headers) => {
 	const event = readWebhook(rawBody, headers);
 	if (!event)
 		throw new ApiError(401, "bad_signature", "The signature does not match the body.");
-	if (event.payment?.id) await onPayment(event.payment);
-	if (event.refund?.id) await onRefund(event.refund);
+	if (event.payment) await onPayment(event.payment);
+	if (event.refund) await onRefund(event.refund);
 };

@@ -35,6 +35,22 @@ const cancelledUnder = async faults => {
 	return { ...scene, paymentId };
 };
 
+/** Tries a refund as if it had this history, and gives the seconds until its next try. */
+const nextWait = async (paymentId, failures, ageSeconds) => {
+	await sqlOne(
+		`UPDATE refunds SET failures = $2, created_at = now() - make_interval(secs => $3)
+				WHERE payment_id = $1`,
+		[paymentId, failures, ageSeconds],
+	);
+	await runJobs(paymentId);
+	const { wait } = await sqlOne(
+		`SELECT extract(epoch FROM start_after - created_on)::int AS wait
+				FROM pgboss.job WHERE data ->> 'id' = $1 AND name = 'settle-refund'`,
+		[paymentId],
+	);
+	return wait;
+};
+
 describe("refunds", () => {
 	test("a request is refunded only once the service confirms, and keeps its cause", async () => {
 		const { customer, provider, request } = await app.at("paid");
@@ -92,12 +108,6 @@ describe("refunds", () => {
 			assert.equal(row.cases, failures < 5 ? 0 : 1);
 		}
 		assert.deepEqual(await casesOf(request), [{ kind: "refund_failed", open: true }]);
-		const { wait } = await sqlOne(
-			`SELECT extract(epoch FROM start_after - created_on)::int AS wait
-			FROM pgboss.job WHERE data ->> 'id' = $1 AND name = 'settle-refund'`,
-			[paymentId],
-		);
-		assert.equal(wait, 32);
 
 		setFaults({});
 		await runJobs(paymentId);
@@ -106,13 +116,28 @@ describe("refunds", () => {
 		assert.deepEqual(app.moneyOf(request), RETURNED);
 	});
 
-	test("a refund made by hand at the payment service settles ours", async () => {
-		const { customer, request, paymentId } = await cancelledUnder({ failRefund: true });
-		setFaults({});
-		await refundPayment({ id: "by_hand", paymentId });
-		await app.until(customer, request, "refunded");
-		assert.deepEqual(app.moneyOf(request), RETURNED);
+	test("an outage is retried every 30 s, and a refusal ever more rarely", async () => {
+		const { paymentId } = await cancelledUnder({ fail: true });
+		assert.equal(await nextWait(paymentId, 2000, 3600), 30);
+		assert.equal(await nextWait(paymentId, 4, 3600), 16);
+
+		setFaults({ failRefund: true });
+		assert.equal(Math.round((await nextWait(paymentId, 4, 3600)) / 3600), 3);
+		assert.equal(await nextWait(paymentId, 4, 30 * 86_400), 86_400);
 	});
+
+	for (const dropWebhook of [false, true]) {
+		test(`a refund made by hand settles ours, by ${dropWebhook ? "job" : "webhook"}`, async () => {
+			const { customer, request, paymentId } = await cancelledUnder({ failRefund: true });
+			await nextWait(paymentId, 4, 3600);
+
+			setFaults({ dropWebhook });
+			await refundPayment({ id: `by_hand_${paymentId}`, paymentId });
+			if (dropWebhook) await runJobs(paymentId);
+			await app.until(customer, request, "refunded");
+			assert.deepEqual(app.moneyOf(request), RETURNED);
+		});
+	}
 
 	test("a refund that is pending for three days becomes a case", async () => {
 		const { customer, request, paymentId } = await cancelledUnder(HELD);

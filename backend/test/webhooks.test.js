@@ -154,6 +154,8 @@ test("a refund's webhook counts only for the whole sum, and only once", async ()
 	assert.equal(await postWebhook(refundEvent({ ...refund, amount: 5000 })), 422);
 	assert.equal(await postWebhook(refundEvent({ ...refund, currency: "EUR" })), 422);
 	assert.equal(await postWebhook(refundEvent({ ...refund, status: "pending" })), 200);
+	const partByHand = { ...refund, id: "by_hand", amount: 5000 };
+	assert.equal(await postWebhook(refundEvent(partByHand)), 200);
 	assert.equal(await statusOf(scene), "cancelled");
 
 	const repeats = [1, 2, 3].map(() => postWebhook(refundEvent(refund)));
