@@ -55,6 +55,22 @@ const fadesEnded = page =>
 			),
 	);
 
+// A screen that missed the switch would have axe judge the same theme twice.
+const expectTheme = (page, colorScheme) => {
+	const themesOf = headings =>
+		headings.map(element => {
+			const [red, green, blue] = getComputedStyle(element)
+				.color.match(/\d+/g)
+				.map(Number);
+			return red + green + blue > 3 * 128 ? "dark" : "light";
+		});
+	const strays = async () =>
+		(await page.getByRole("heading").evaluateAll(themesOf)).filter(
+			theme => theme !== colorScheme,
+		);
+	return expect.poll(strays, `headings in the ${colorScheme} theme`).toEqual([]);
+};
+
 /**
  * Fails on any serious or critical finding of axe, in the dark theme or the light. When SHOTS
  * names a folder, it also saves a picture of each under `name`.
@@ -67,6 +83,7 @@ export const expectAccessible = async (page, name) => {
 			() =>
 				new Promise(drawn => requestAnimationFrame(() => requestAnimationFrame(drawn))),
 		);
+		await expectTheme(page, colorScheme);
 		await fadesEnded(page);
 		if (name && process.env.SHOTS) {
 			await page.screenshot({ path: `${process.env.SHOTS}/${name}-${colorScheme}.png` });
