@@ -46,11 +46,11 @@ export const markRead = id =>
 		[id],
 	);
 
-/** The notification with its user's phone, unless it has been acknowledged or texted. */
+/** The notification with its user's phone and role, unless it has been acknowledged or texted. */
 export const findUnheard = id =>
 	sqlOne(
-		`SELECT kind, request_id, sent_at, (SELECT phone FROM users WHERE id = user_id) FROM notifications
-		WHERE id = $1 AND read_at IS NULL AND texted_at IS NULL`,
+		`SELECT kind, request_id, sent_at, phone, role FROM notifications n JOIN users u ON u.id = user_id
+		WHERE n.id = $1 AND read_at IS NULL AND texted_at IS NULL`,
 		[id],
 	);
 

@@ -4,16 +4,16 @@ import { QUEUES, enqueue } from "../gateways/jobs.js";
 import { emitToUser } from "../gateways/sockets.js";
 import { insertNotifications } from "../models/Notification.js";
 
-// Who hears of each status, and which of them is texted if no device acknowledges it.
+// Who hears of each status, and which of them are texted if no device acknowledges it.
 const AUDIENCES = {
-	paid: { kind: "new_request", told: ["provider"], texted: "provider" },
+	paid: { kind: "new_request", told: ["provider"], texted: ["provider"] },
 	received: { told: ["customer"] },
-	accepted: { told: ["customer"], texted: "customer" },
-	refused: { told: ["customer"], texted: "customer" },
-	expired: { told: ["customer", "provider"], texted: "customer" },
+	accepted: { told: ["customer"], texted: ["customer"] },
+	refused: { told: ["customer"], texted: ["customer"] },
+	expired: { told: ["customer", "provider"], texted: ["customer"] },
 	arrived: { told: ["provider"] },
 	completed: { told: ["customer"] },
-	cancelled: { told: ["customer", "provider"] },
+	cancelled: { told: ["customer", "provider"], texted: ["customer", "provider"] },
 	refunded: { told: ["customer"] },
 };
 
@@ -32,11 +32,11 @@ export const announce = (request, party, kind, texted = false) =>
 
 /** A provider hears only of paid requests, and a customer only where money was taken. */
 export const announceMove = (request, actor) => {
-	const { kind = request.status, told, texted } = AUDIENCES[request.status];
+	const { kind = request.status, told, texted = [] } = AUDIENCES[request.status];
 	const concerned = { customer: request.paymentRef, provider: request.paidAt };
 	for (const party of told) {
 		if (party !== actor.role && concerned[party])
-			announce(request, party, kind, party === texted);
+			announce(request, party, kind, texted.includes(party));
 	}
 	const takesEarningsBack = request.status === "refunded" && request.completedAt;
 	if (takesEarningsBack) announce(request, "provider", kind);

@@ -43,7 +43,7 @@ export const textIfUnheard = async id => {
 	if (!notification) return null;
 
 	const request = await readDetail(notification.requestId);
-	const text = notificationText(notification.kind, request);
+	const text = notificationText(notification, request);
 	if (!text) return null;
 	try {
 		await sendSms({ to: notification.phone, text });

@@ -34,20 +34,25 @@ const WORDINGS = {
 			`${lead}, ${address}`,
 		]);
 	},
-	accepted: ({ cancelledAt, provider }) => {
+	accepted: ({ status, provider }) => {
 		const lead = `Roadside: accepted by ${provider.businessName}`;
-		return cancelledAt ? [] : [`${lead}. Help is on its way.`, lead];
+		return status === "accepted" ? [`${lead}. Help is on its way.`, lead] : [];
 	},
 	refused: ({ provider }) => [
 		`Roadside: refused by ${provider.businessName}. ${REFUND}`,
 		`Roadside: refused, with full refund. ${provider.businessName}`,
 	],
 	expired: () => [`Roadside: your request expired with no answer. ${REFUND}`],
+	cancelled: ({ acceptedAt, incident }, role) => {
+		if (role === "customer") return [`Roadside: your request was cancelled. ${REFUND}`];
+		const job = PROBLEMS[incident.problemType];
+		return acceptedAt ? [`Roadside: your job (${job}) was cancelled. Do not go on.`] : [];
+	},
 };
 
-/** One SMS for a notification about this request, or null if it has stopped being true. */
-export const notificationText = (kind, request) => {
-	const wordings = WORDINGS[kind](request);
+/** One SMS for a notification about this request, or null if none is due any more. */
+export const notificationText = ({ kind, role }, request) => {
+	const wordings = WORDINGS[kind](request, role);
 	if (!wordings.length) return null;
 	return wordings.find(text => fitSms(text) === text) ?? fitSms(wordings.at(-1));
 };

@@ -167,6 +167,33 @@ test("an acceptance is texted with the provider's name as typed", async () => {
 	]);
 });
 
+test("an acceptance is not texted once the job is done", async () => {
+	const [customer, provider] = [await app.customer(), await app.provider()];
+	await runTextJobs(await app.requestAt("completed", customer, provider));
+	assert.deepEqual(await newsOf(customer), []);
+});
+
+test("when the operator calls off a job, both closed apps are texted", async () => {
+	const { customer, provider, request, path } = await paidRequest();
+	await provider.post(`${path}/accept`);
+	await (await app.operator()).post(`/operator${path}/cancel`, { reason: "No-show" });
+	await runTextJobs(request);
+	assert.match(
+		(await newsOf(customer)).join(),
+		/^Roadside: your request was cancelled\. You get a full refund\.[^,]*$/,
+	);
+	assert.deepEqual(await newsOf(provider), [
+		"Roadside: your job (Flat tyre) was cancelled. Do not go on.",
+	]);
+});
+
+test("a customer's own cancellation before an answer texts nobody", async () => {
+	const { customer, provider, request, path } = await paidRequest();
+	await customer.post(`${path}/cancel`);
+	await runTextJobs(request);
+	assert.deepEqual([await newsOf(customer), await newsOf(provider)], [[], []]);
+});
+
 test("a refusal is still texted after its refund, and a long name cannot hide it", async () => {
 	const { customer, provider, request, path } = await paidRequest({
 		businessName: "Эвакуатор ".repeat(9),
