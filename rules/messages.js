@@ -15,7 +15,8 @@ export const messages = {
 	passwordShort: `Use at least ${LIMITS.passwordMin} characters.`,
 	passwordLong: `Use a shorter password: at most ${LIMITS.passwordBytes} bytes.`,
 	code: `Enter the ${LIMITS.codeDigits} digits from the text message.`,
-	plate: "Use 2 to 12 letters, digits and dashes.",
+	plate:
+		"Use 2 to 12 letters, digits and dashes. For a longer plate, leave out the spaces.",
 	year: "Enter a year with four digits, from 1885 to 2100.",
 	latitude: "Latitude must be a number from -90 to 90, such as 48.5107.",
 	longitude: "Longitude must be a number from -180 to 180, such as 18.9576.",
