@@ -27,14 +27,20 @@ CREATE TABLE price_items (
 	PRIMARY KEY (provider_id, problem_type)
 );
 
--- What search needs to know of a provider, apart from where they are.
+-- What search needs to know of a provider, apart from where they are. `summary` is the part of
+-- their row in the list that every search shows alike, as JSON without the braces.
 CREATE VIEW provider_offers AS
 SELECT user_id AS provider_id, status = 'approved' AND available AND NOT busy AS listed,
-	vehicle_types, prices, currency, business_name, kind, rating_avg, rating_count
-FROM provider_profiles, LATERAL (
-	SELECT jsonb_object_agg(problem_type, amount) AS prices, min(currency) AS currency
-	FROM price_items WHERE provider_id = user_id
-) priced;
+	vehicle_types, prices, trim(row_to_json(shown)::text, '{}') AS summary
+FROM provider_profiles,
+	LATERAL (
+		SELECT jsonb_object_agg(problem_type, amount) AS prices, min(currency) AS currency
+		FROM price_items WHERE provider_id = user_id
+	) priced,
+	LATERAL (
+		SELECT user_id AS id, business_name AS "businessName", kind, currency,
+			rating_avg AS "ratingAvg", rating_count AS "ratingCount"
+	) shown;
 
 -- One row for each profile, from which search answers without a join. The position is null
 -- until first reported. The columns from `listed` on are a copy of provider_offers.
@@ -48,11 +54,7 @@ CREATE TABLE provider_positions (
 	listed boolean NOT NULL,
 	vehicle_types text[] NOT NULL,
 	prices jsonb,
-	currency text,
-	business_name text NOT NULL,
-	kind text NOT NULL,
-	rating_avg float8,
-	rating_count integer NOT NULL
+	summary text NOT NULL
 )
 -- Every row is rewritten twice a minute, so leave room beside it and clean up early.
 WITH (fillfactor = 80, autovacuum_vacuum_scale_factor = 0.05);
@@ -63,14 +65,10 @@ CREATE FUNCTION copy_provider_offer() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
 	changed uuid := to_jsonb(coalesce(NEW, OLD)) ->> TG_ARGV[0];
 BEGIN
-	INSERT INTO provider_positions (provider_id, listed, vehicle_types, prices, currency,
-		business_name, kind, rating_avg, rating_count)
+	INSERT INTO provider_positions (provider_id, listed, vehicle_types, prices, summary)
 	SELECT * FROM provider_offers WHERE provider_id = changed
 	ON CONFLICT (provider_id) DO UPDATE SET listed = excluded.listed,
-		vehicle_types = excluded.vehicle_types, prices = excluded.prices,
-		currency = excluded.currency, business_name = excluded.business_name,
-		kind = excluded.kind, rating_avg = excluded.rating_avg,
-		rating_count = excluded.rating_count;
+		vehicle_types = excluded.vehicle_types, prices = excluded.prices, summary = excluded.summary;
 	RETURN NULL;
 END $$;
 CREATE TRIGGER copy_provider_offer AFTER INSERT OR UPDATE ON provider_profiles

@@ -17,7 +17,7 @@ const CHORD = "point <-> $1::cube";
 const ELIGIBLE = `
 	listed AND ${FRESH} AND $2 = ANY (vehicle_types) AND prices ? $3 AND ${CHORD} <= ${REACH}`;
 
-const PRICE = "(prices -> $3)::integer AS price";
+const MEMBERS = `concat(summary, ',"price":', prices ->> $3, ',"lat":', lat, ',"lng":', lng)`;
 
 // The index is read nearest first, no further than the box round the pin. It gives distance
 // order alone, so all who tie for the last place are taken and then sorted by id too.
@@ -26,8 +26,7 @@ const PRICE = "(prices -> $3)::integer AS price";
 // and the limit from it as well, so that it plans once, and never to sort a whole city.
 const NEAREST = `
 	SELECT * FROM (
-		SELECT provider_id AS id, business_name, kind, ${PRICE}, currency, rating_avg,
-			rating_count, lat, lng, ${CHORD} AS chord
+		SELECT provider_id AS id, ${CHORD} AS chord, ${MEMBERS} AS members
 		FROM provider_positions
 		WHERE listed AND point <@ cube_enlarge($1::cube, ${REACH}, 3)
 			AND CASE WHEN ${ELIGIBLE} AND (${CHORD}, provider_id) > ($4, $5) THEN 1 END IS NOT NULL
@@ -36,14 +35,15 @@ const NEAREST = `
 	ORDER BY chord, id LIMIT ${PAGE_READ}`;
 
 const OFFER = `
-	SELECT ${PRICE}, currency FROM provider_positions WHERE ${ELIGIBLE} AND provider_id = $4`;
+	SELECT amount AS price, currency FROM provider_positions JOIN price_items USING (provider_id)
+	WHERE provider_id = $4 AND problem_type = $3 AND ${ELIGIBLE}`;
 
 const toCube = point => toUnitVector(point).join();
 const valuesOf = need => [toCube(need), need.vehicleType, need.problemType];
 
 /**
  * A page of those eligible for `{ lat, lng, vehicleType, problemType }`, in order of
- * `(chord, id)`, beginning past `after`.
+ * `(chord, id)`, beginning past `after`. `members` is the row as JSON without the braces.
  */
 export const findNearest = (need, after) =>
 	sql(NEAREST, [...valuesOf(need), after.chord, after.id]);

@@ -16,23 +16,17 @@ const readCursor = cursor => {
 	return { chord: Number(chord), id };
 };
 
-const present = row => {
-	const distanceM = Math.round(chordToMetres(row.chord));
-	return {
-		id: row.id,
-		businessName: row.businessName,
-		kind: row.kind,
-		distanceM,
-		etaMinutes: estimateArrival(distanceM),
-		price: row.price,
-		currency: row.currency,
-		ratingAvg: row.ratingAvg,
-		ratingCount: row.ratingCount,
-		lat: row.lat,
-		lng: row.lng,
-	};
+const present = ({ chord, members }) => {
+	const metres = Math.round(chordToMetres(chord));
+	return `{${members},"distanceM":${metres},"etaMinutes":${estimateArrival(metres)}}`;
 };
 
-/** One page of the providers within 50 km who can take this job, nearest first. */
-export const searchProviders = async ({ cursor, ...need }) =>
-	toPage(await findNearest(need, cursor ? readCursor(cursor) : START), toCursor, present);
+/**
+ * One page of the providers within 50 km who can take this job, nearest first, as JSON text.
+ * The database keeps each row ready in that form, which spares parsing and writing it again.
+ */
+export const searchProviders = async ({ cursor, ...need }) => {
+	const rows = await findNearest(need, cursor ? readCursor(cursor) : START);
+	const { items, nextCursor } = toPage(rows, toCursor, present);
+	return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+};

@@ -138,9 +138,9 @@ test("a report exactly 10 minutes old counts, and a millisecond older does not",
 		const [provider] = await seedProviders([
 			{ lat: need.lat, lng: need.lng, silentSeconds: 600 },
 		]);
-		assert.deepEqual(idsOf((await searchProviders(need)).items), [provider.id]);
+		assert.deepEqual(idsOf(JSON.parse(await searchProviders(need)).items), [provider.id]);
 		await agePosition(provider, 0.001);
-		assert.deepEqual((await searchProviders(need)).items, []);
+		assert.deepEqual(JSON.parse(await searchProviders(need)).items, []);
 	});
 });
 

@@ -128,7 +128,7 @@ test("the first page of a crowded city reads about a page of rows", async () => 
 		// A prepared statement is planned afresh five times, and then once for all.
 		for (let run = 0; run < 8; run += 1) {
 			const before = await rowsRead();
-			assert.equal((await searchProviders(need)).items.length, 50);
+			assert.equal(JSON.parse(await searchProviders(need)).items.length, 50);
 			const read = (await rowsRead()) - before;
 			assert.ok(read > 50 && read < 60, `read ${read} rows`);
 		}

@@ -90,14 +90,10 @@ CREATE FUNCTION public.copy_provider_offer() RETURNS trigger
 DECLARE
 	changed uuid := to_jsonb(coalesce(NEW, OLD)) ->> TG_ARGV[0];
 BEGIN
-	INSERT INTO provider_positions (provider_id, listed, vehicle_types, prices, currency,
-		business_name, kind, rating_avg, rating_count)
+	INSERT INTO provider_positions (provider_id, listed, vehicle_types, prices, summary)
 	SELECT * FROM provider_offers WHERE provider_id = changed
 	ON CONFLICT (provider_id) DO UPDATE SET listed = excluded.listed,
-		vehicle_types = excluded.vehicle_types, prices = excluded.prices,
-		currency = excluded.currency, business_name = excluded.business_name,
-		kind = excluded.kind, rating_avg = excluded.rating_avg,
-		rating_count = excluded.rating_count;
+		vehicle_types = excluded.vehicle_types, prices = excluded.prices, summary = excluded.summary;
 	RETURN NULL;
 END $$;
 CREATE FUNCTION public.mark_provider_busy() RETURNS trigger
@@ -412,16 +408,18 @@ CREATE VIEW public.provider_offers AS
     ((provider_profiles.status = 'approved'::text) AND provider_profiles.available AND (NOT provider_profiles.busy)) AS listed,
     provider_profiles.vehicle_types,
     priced.prices,
-    priced.currency,
-    provider_profiles.business_name,
-    provider_profiles.kind,
-    provider_profiles.rating_avg,
-    provider_profiles.rating_count
+    TRIM(BOTH '{}'::text FROM (row_to_json(shown.*))::text) AS summary
    FROM public.provider_profiles,
     LATERAL ( SELECT jsonb_object_agg(price_items.problem_type, price_items.amount) AS prices,
             min(price_items.currency) AS currency
            FROM public.price_items
-          WHERE (price_items.provider_id = provider_profiles.user_id)) priced;
+          WHERE (price_items.provider_id = provider_profiles.user_id)) priced,
+    LATERAL ( SELECT provider_profiles.user_id AS id,
+            provider_profiles.business_name AS "businessName",
+            provider_profiles.kind,
+            priced.currency,
+            provider_profiles.rating_avg AS "ratingAvg",
+            provider_profiles.rating_count AS "ratingCount") shown;
 CREATE TABLE public.provider_positions (
     provider_id uuid NOT NULL,
     seen_at timestamp with time zone,
@@ -431,11 +429,7 @@ CREATE TABLE public.provider_positions (
     listed boolean NOT NULL,
     vehicle_types text[] NOT NULL,
     prices jsonb,
-    currency text,
-    business_name text NOT NULL,
-    kind text NOT NULL,
-    rating_avg double precision,
-    rating_count integer NOT NULL
+    summary text NOT NULL
 )
 WITH (fillfactor='80', autovacuum_vacuum_scale_factor='0.05');
 CREATE UNLOGGED TABLE public.rate_limits (
@@ -598,48 +592,48 @@ ALTER TABLE ONLY public.socket_io_attachments ALTER COLUMN id SET DEFAULT nextva
 COPY pgboss.archive (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy, archived_on) FROM stdin;
 \.
 COPY pgboss.j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
-2fb6f88e-b224-4e38-9462-6a9a91625a3b	text-notification	0	{"id": "1"}	created	1000000000	0	0	f	2027-01-06 06:20:05.434307+00	\N	\N	\N	00:00:20	2027-01-06 06:19:45.434307+00	\N	2037-01-03 06:20:05.434307+00	\N	\N	standard
-6acb5726-0d79-4e4b-a860-994e0b0a88ad	text-notification	0	{"id": "3"}	created	1000000000	0	0	f	2027-01-06 06:20:05.552049+00	\N	\N	\N	00:00:20	2027-01-06 06:19:45.552049+00	\N	2037-01-03 06:20:05.552049+00	\N	\N	standard
-c8eca95c-e0fa-40a9-9f48-c5330d83a891	text-notification	0	{"id": "6"}	created	1000000000	0	0	f	2027-01-06 06:20:05.766236+00	\N	\N	\N	00:00:20	2027-01-06 06:19:45.766236+00	\N	2037-01-03 06:20:05.766236+00	\N	\N	standard
-1044a4e1-666f-43fe-a0be-d06990b0d663	text-notification	0	{"id": "8"}	created	1000000000	0	0	f	2027-01-06 06:20:05.922935+00	\N	\N	\N	00:00:20	2027-01-06 06:19:45.922935+00	\N	2037-01-03 06:20:05.922935+00	\N	\N	standard
-b3f5c6c6-67f2-4271-8c8b-74a98b68598d	text-notification	0	{"id": "10"}	created	1000000000	0	0	f	2027-01-06 06:20:06.20643+00	\N	\N	\N	00:00:20	2027-01-06 06:19:46.20643+00	\N	2037-01-03 06:20:06.20643+00	\N	\N	standard
-b2b1913d-600c-45f7-91fe-bbeb3cffedfc	text-notification	0	{"id": "12"}	created	1000000000	0	0	f	2027-01-06 06:20:06.29843+00	\N	\N	\N	00:00:20	2027-01-06 06:19:46.29843+00	\N	2037-01-03 06:20:06.29843+00	\N	\N	standard
+9238175b-27b6-429e-9964-b05b24b3c209	text-notification	0	{"id": "1"}	created	1000000000	0	0	f	2027-01-06 07:07:00.326091+00	\N	\N	\N	00:00:20	2027-01-06 07:06:40.326091+00	\N	2037-01-03 07:07:00.326091+00	\N	\N	standard
+937e504f-4fde-4f2d-8318-01d75a93939e	text-notification	0	{"id": "3"}	created	1000000000	0	0	f	2027-01-06 07:07:00.503618+00	\N	\N	\N	00:00:20	2027-01-06 07:06:40.503618+00	\N	2037-01-03 07:07:00.503618+00	\N	\N	standard
+9c30eba2-371b-49c7-8fb6-9cf22c89a09b	text-notification	0	{"id": "6"}	created	1000000000	0	0	f	2027-01-06 07:07:00.966378+00	\N	\N	\N	00:00:20	2027-01-06 07:06:40.966378+00	\N	2037-01-03 07:07:00.966378+00	\N	\N	standard
+6bf2f9b5-3be2-4d8d-8d5c-09e039006c9e	text-notification	0	{"id": "8"}	created	1000000000	0	0	f	2027-01-06 07:07:01.148963+00	\N	\N	\N	00:00:20	2027-01-06 07:06:41.148963+00	\N	2037-01-03 07:07:01.148963+00	\N	\N	standard
+4a7beffb-706a-4afc-9230-6464c8af82a4	text-notification	0	{"id": "10"}	created	1000000000	0	0	f	2027-01-06 07:07:01.561782+00	\N	\N	\N	00:00:20	2027-01-06 07:06:41.561782+00	\N	2037-01-03 07:07:01.561782+00	\N	\N	standard
+6c3e08f0-be75-4b88-877d-71200bfc6656	text-notification	0	{"id": "12"}	created	1000000000	0	0	f	2027-01-06 07:07:01.703577+00	\N	\N	\N	00:00:20	2027-01-06 07:06:41.703577+00	\N	2037-01-03 07:07:01.703577+00	\N	\N	standard
 \.
 COPY pgboss.j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
-e8fd1211-88d3-4fbf-a52a-9cc9f3ca07e3	reconcile-payment	0	{"id": "dfbbb5ed7cdc0e68ba5fc6839a755d"}	created	1000000000	0	0	f	2027-01-06 06:19:48.290156+00	\N	\N	\N	00:00:20	2027-01-06 06:19:45.290156+00	\N	2037-01-03 06:19:48.290156+00	\N	\N	standard
-a4e3d171-3d5d-49bd-bb57-39bfa1064f2c	reconcile-payment	0	{"id": "b9b7719cfbb9c1a91360c6f3b5d104"}	created	1000000000	0	0	f	2027-01-06 06:19:48.69462+00	\N	\N	\N	00:00:20	2027-01-06 06:19:45.69462+00	\N	2037-01-03 06:19:48.69462+00	\N	\N	standard
-367e9338-9859-4f66-9937-fd50b00b39de	reconcile-payment	0	{"id": "0fcb639d64dee45e873037ed8966ef"}	created	1000000000	0	0	f	2027-01-06 06:19:49.152928+00	\N	\N	\N	00:00:20	2027-01-06 06:19:46.152928+00	\N	2037-01-03 06:19:49.152928+00	\N	\N	standard
+5801a505-d510-48ee-8da8-aceb805fe9d8	reconcile-payment	0	{"id": "9fb2dd97fe4e28df342b1d458b5272"}	created	1000000000	0	0	f	2027-01-06 07:06:43.153998+00	\N	\N	\N	00:00:20	2027-01-06 07:06:40.153998+00	\N	2037-01-03 07:06:43.153998+00	\N	\N	standard
+58a740b5-9178-4b10-88aa-55e70751a6e6	reconcile-payment	0	{"id": "d6564144a0c7ae7c93c729199b805b"}	created	1000000000	0	0	f	2027-01-06 07:06:43.885771+00	\N	\N	\N	00:00:20	2027-01-06 07:06:40.885771+00	\N	2037-01-03 07:06:43.885771+00	\N	\N	standard
+d57de6a5-bae0-43ed-83d1-c74c9d50e219	reconcile-payment	0	{"id": "9bc174380898b0fe02e7101f801c66"}	created	1000000000	0	0	f	2027-01-06 07:06:44.451859+00	\N	\N	\N	00:00:20	2027-01-06 07:06:41.451859+00	\N	2037-01-03 07:06:44.451859+00	\N	\N	standard
 \.
 COPY pgboss.jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784 (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
 \.
 COPY pgboss.jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
-149a4f5c-f297-4e07-8782-da1fff24bb06	request-deadline	0	{"id": "6525b75c-1be9-4c8d-9843-b71d39fffbcc"}	created	1000000000	0	0	f	2027-01-06 06:34:45.232691+00	\N	\N	\N	00:00:20	2027-01-06 06:19:45.232691+00	\N	2037-01-03 06:34:45.232691+00	\N	\N	standard
-7b05597f-f46a-4ea6-8d79-ae303715e889	request-deadline	0	{"id": "6525b75c-1be9-4c8d-9843-b71d39fffbcc"}	created	1000000000	0	0	f	2027-01-06 06:24:45.434307+00	\N	\N	\N	00:00:20	2027-01-06 06:19:45.434307+00	\N	2037-01-03 06:24:45.434307+00	\N	\N	standard
-dceba9a7-8371-4331-add8-95f73b07a9c2	request-deadline	0	{"id": "03ca6db5-c181-4af3-a8dc-27c242481a44"}	created	1000000000	0	0	f	2027-01-06 06:34:45.668091+00	\N	\N	\N	00:00:20	2027-01-06 06:19:45.668091+00	\N	2037-01-03 06:34:45.668091+00	\N	\N	standard
-8d29faf5-5166-4a1f-a25b-20caaa44e343	request-deadline	0	{"id": "03ca6db5-c181-4af3-a8dc-27c242481a44"}	created	1000000000	0	0	f	2027-01-06 06:24:45.766236+00	\N	\N	\N	00:00:20	2027-01-06 06:19:45.766236+00	\N	2037-01-03 06:24:45.766236+00	\N	\N	standard
-6bd79be5-b6fa-499d-bab7-662b9edf3ca0	request-deadline	0	{"id": "45b9b255-4a3e-4153-ae2b-20f258cdc8da"}	created	1000000000	0	0	f	2027-01-06 06:34:46.126738+00	\N	\N	\N	00:00:20	2027-01-06 06:19:46.126738+00	\N	2037-01-03 06:34:46.126738+00	\N	\N	standard
-c9715df1-24c2-4100-8edb-9ea8ce136a77	request-deadline	0	{"id": "45b9b255-4a3e-4153-ae2b-20f258cdc8da"}	created	1000000000	0	0	f	2027-01-06 06:24:46.20643+00	\N	\N	\N	00:00:20	2027-01-06 06:19:46.20643+00	\N	2037-01-03 06:24:46.20643+00	\N	\N	standard
+426a1add-5e6d-4ba3-8bed-37e989b218ad	request-deadline	0	{"id": "8c41b78a-b90c-4ea9-84c8-fafbbdfae286"}	created	1000000000	0	0	f	2027-01-06 07:21:40.038684+00	\N	\N	\N	00:00:20	2027-01-06 07:06:40.038684+00	\N	2037-01-03 07:21:40.038684+00	\N	\N	standard
+f69f06c1-6608-4808-8c1a-5f60545aaa63	request-deadline	0	{"id": "8c41b78a-b90c-4ea9-84c8-fafbbdfae286"}	created	1000000000	0	0	f	2027-01-06 07:11:40.326091+00	\N	\N	\N	00:00:20	2027-01-06 07:06:40.326091+00	\N	2037-01-03 07:11:40.326091+00	\N	\N	standard
+66f48920-7ba5-426c-8aa8-772bae8d7d75	request-deadline	0	{"id": "cdd23d05-c981-4497-b6fe-e618d3923425"}	created	1000000000	0	0	f	2027-01-06 07:21:40.804887+00	\N	\N	\N	00:00:20	2027-01-06 07:06:40.804887+00	\N	2037-01-03 07:21:40.804887+00	\N	\N	standard
+3dffa6f6-0195-4113-85d3-6f2da0001a9c	request-deadline	0	{"id": "cdd23d05-c981-4497-b6fe-e618d3923425"}	created	1000000000	0	0	f	2027-01-06 07:11:40.966378+00	\N	\N	\N	00:00:20	2027-01-06 07:06:40.966378+00	\N	2037-01-03 07:11:40.966378+00	\N	\N	standard
+c1c9830a-3199-43ef-8369-f2cbd69e8a1b	request-deadline	0	{"id": "5d633339-8ff0-4d94-865a-c2351038db8a"}	created	1000000000	0	0	f	2027-01-06 07:21:41.388603+00	\N	\N	\N	00:00:20	2027-01-06 07:06:41.388603+00	\N	2037-01-03 07:21:41.388603+00	\N	\N	standard
+1c53a61b-ab6f-4482-8417-ff196b298c78	request-deadline	0	{"id": "5d633339-8ff0-4d94-865a-c2351038db8a"}	created	1000000000	0	0	f	2027-01-06 07:11:41.561782+00	\N	\N	\N	00:00:20	2027-01-06 07:06:41.561782+00	\N	2037-01-03 07:11:41.561782+00	\N	\N	standard
 \.
 COPY pgboss.queue (name, policy, retry_limit, retry_delay, retry_backoff, expire_seconds, retention_minutes, dead_letter, partition_name, created_on, updated_on) FROM stdin;
-request-deadline	standard	1000000000	0	\N	20	5256000	\N	jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c	2027-01-06 06:19:40.791256+00	2027-01-06 06:19:40.791256+00
-reconcile-payment	standard	1000000000	0	\N	20	5256000	\N	j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c	2027-01-06 06:19:40.791256+00	2027-01-06 06:19:40.791256+00
-settle-refund	standard	1000000000	0	\N	20	5256000	\N	jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784	2027-01-06 06:19:40.791256+00	2027-01-06 06:19:40.791256+00
-text-notification	standard	1000000000	0	\N	20	5256000	\N	j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca	2027-01-06 06:19:40.791256+00	2027-01-06 06:19:40.791256+00
+request-deadline	standard	1000000000	0	\N	20	5256000	\N	jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c	2027-01-06 07:06:32.857478+00	2027-01-06 07:06:32.857478+00
+reconcile-payment	standard	1000000000	0	\N	20	5256000	\N	j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c	2027-01-06 07:06:32.857478+00	2027-01-06 07:06:32.857478+00
+settle-refund	standard	1000000000	0	\N	20	5256000	\N	jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784	2027-01-06 07:06:32.857478+00	2027-01-06 07:06:32.857478+00
+text-notification	standard	1000000000	0	\N	20	5256000	\N	j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca	2027-01-06 07:06:32.857478+00	2027-01-06 07:06:32.857478+00
 \.
 COPY pgboss.schedule (name, cron, timezone, data, options, created_on, updated_on) FROM stdin;
 \.
 COPY pgboss.subscription (event, name, created_on, updated_on) FROM stdin;
 \.
 COPY pgboss.version (version, maintained_on, cron_on, monitored_on) FROM stdin;
-24	2027-01-06 06:19:45.78999+00	\N	\N
+24	2027-01-06 07:06:37.857504+00	\N	\N
 \.
 COPY public.cases (id, request_id, kind, opened_by, reason, note, created_at, closed_at) FROM stdin;
-1	45b9b255-4a3e-4153-ae2b-20f258cdc8da	dispute	f544f97a-991c-4554-a282-32290ddcfe48	Still waiting	\N	2027-01-06 06:19:46.325071+00	\N
+1	5d633339-8ff0-4d94-865a-c2351038db8a	dispute	c3e3f1a9-f333-45f6-9401-f16bb206df46	Still waiting	\N	2027-01-06 07:06:41.764962+00	\N
 \.
 COPY public.incidents (id, customer_id, vehicle_id, problem_type, note, lat, lng, address, created_at) FROM stdin;
-d085077f-9f9a-4c44-a078-fae199efb7b8	f544f97a-991c-4554-a282-32290ddcfe48	8638fcaf-c77a-4e3a-b66c-b4a0a6b71285	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 06:19:45.216056+00
-37507bfb-268a-4f00-814f-72faa0cd0b66	f544f97a-991c-4554-a282-32290ddcfe48	8638fcaf-c77a-4e3a-b66c-b4a0a6b71285	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 06:19:45.656513+00
-a2abcd27-70d5-4672-b606-0ce26e84a7ae	f544f97a-991c-4554-a282-32290ddcfe48	8638fcaf-c77a-4e3a-b66c-b4a0a6b71285	flat_tyre	Northbound, past exit 12 <b>'%' 🚗	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 06:19:46.111929+00
+2561310a-5ab3-4dab-bd02-7d1f3408df4b	c3e3f1a9-f333-45f6-9401-f16bb206df46	cd770ee5-e411-4229-84b6-eedbacd51d12	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 07:06:40.012907+00
+d1979365-914f-4a15-92c6-85158e161521	c3e3f1a9-f333-45f6-9401-f16bb206df46	cd770ee5-e411-4229-84b6-eedbacd51d12	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 07:06:40.782444+00
+365f7b23-e104-4f51-b0ff-8af802b97bc4	c3e3f1a9-f333-45f6-9401-f16bb206df46	cd770ee5-e411-4229-84b6-eedbacd51d12	flat_tyre	Northbound, past exit 12 <b>'%' 🚗	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 07:06:41.34929+00
 \.
 COPY public.migrations (name) FROM stdin;
 001-accounts.sql
@@ -649,92 +643,92 @@ COPY public.migrations (name) FROM stdin;
 005-office.sql
 \.
 COPY public.notifications (id, user_id, kind, request_id, sent_at, read_at, texted_at) FROM stdin;
-1	39bffc12-181c-424c-816f-9457207ff18c	new_request	6525b75c-1be9-4c8d-9843-b71d39fffbcc	2027-01-06 06:19:45.434307+00	\N	\N
-2	f544f97a-991c-4554-a282-32290ddcfe48	received	6525b75c-1be9-4c8d-9843-b71d39fffbcc	2027-01-06 06:19:45.515751+00	\N	\N
-3	f544f97a-991c-4554-a282-32290ddcfe48	accepted	6525b75c-1be9-4c8d-9843-b71d39fffbcc	2027-01-06 06:19:45.552049+00	\N	\N
-4	39bffc12-181c-424c-816f-9457207ff18c	arrived	6525b75c-1be9-4c8d-9843-b71d39fffbcc	2027-01-06 06:19:45.610245+00	\N	\N
-5	f544f97a-991c-4554-a282-32290ddcfe48	completed	6525b75c-1be9-4c8d-9843-b71d39fffbcc	2027-01-06 06:19:45.619449+00	\N	\N
-6	39bffc12-181c-424c-816f-9457207ff18c	new_request	03ca6db5-c181-4af3-a8dc-27c242481a44	2027-01-06 06:19:45.766236+00	\N	\N
-7	f544f97a-991c-4554-a282-32290ddcfe48	received	03ca6db5-c181-4af3-a8dc-27c242481a44	2027-01-06 06:19:45.867796+00	\N	\N
-8	f544f97a-991c-4554-a282-32290ddcfe48	refused	03ca6db5-c181-4af3-a8dc-27c242481a44	2027-01-06 06:19:45.922935+00	\N	\N
-9	f544f97a-991c-4554-a282-32290ddcfe48	refunded	03ca6db5-c181-4af3-a8dc-27c242481a44	2027-01-06 06:19:45.987601+00	\N	\N
-10	39bffc12-181c-424c-816f-9457207ff18c	new_request	45b9b255-4a3e-4153-ae2b-20f258cdc8da	2027-01-06 06:19:46.20643+00	\N	\N
-11	f544f97a-991c-4554-a282-32290ddcfe48	received	45b9b255-4a3e-4153-ae2b-20f258cdc8da	2027-01-06 06:19:46.280902+00	\N	\N
-12	f544f97a-991c-4554-a282-32290ddcfe48	accepted	45b9b255-4a3e-4153-ae2b-20f258cdc8da	2027-01-06 06:19:46.29843+00	\N	\N
+1	7694e5ae-66df-46b9-824a-b0741a095ef2	new_request	8c41b78a-b90c-4ea9-84c8-fafbbdfae286	2027-01-06 07:06:40.326091+00	\N	\N
+2	c3e3f1a9-f333-45f6-9401-f16bb206df46	received	8c41b78a-b90c-4ea9-84c8-fafbbdfae286	2027-01-06 07:06:40.435447+00	\N	\N
+3	c3e3f1a9-f333-45f6-9401-f16bb206df46	accepted	8c41b78a-b90c-4ea9-84c8-fafbbdfae286	2027-01-06 07:06:40.503618+00	\N	\N
+4	7694e5ae-66df-46b9-824a-b0741a095ef2	arrived	8c41b78a-b90c-4ea9-84c8-fafbbdfae286	2027-01-06 07:06:40.585468+00	\N	\N
+5	c3e3f1a9-f333-45f6-9401-f16bb206df46	completed	8c41b78a-b90c-4ea9-84c8-fafbbdfae286	2027-01-06 07:06:40.642657+00	\N	\N
+6	7694e5ae-66df-46b9-824a-b0741a095ef2	new_request	cdd23d05-c981-4497-b6fe-e618d3923425	2027-01-06 07:06:40.966378+00	\N	\N
+7	c3e3f1a9-f333-45f6-9401-f16bb206df46	received	cdd23d05-c981-4497-b6fe-e618d3923425	2027-01-06 07:06:41.083399+00	\N	\N
+8	c3e3f1a9-f333-45f6-9401-f16bb206df46	refused	cdd23d05-c981-4497-b6fe-e618d3923425	2027-01-06 07:06:41.148963+00	\N	\N
+9	c3e3f1a9-f333-45f6-9401-f16bb206df46	refunded	cdd23d05-c981-4497-b6fe-e618d3923425	2027-01-06 07:06:41.237329+00	\N	\N
+10	7694e5ae-66df-46b9-824a-b0741a095ef2	new_request	5d633339-8ff0-4d94-865a-c2351038db8a	2027-01-06 07:06:41.561782+00	\N	\N
+11	c3e3f1a9-f333-45f6-9401-f16bb206df46	received	5d633339-8ff0-4d94-865a-c2351038db8a	2027-01-06 07:06:41.670636+00	\N	\N
+12	c3e3f1a9-f333-45f6-9401-f16bb206df46	accepted	5d633339-8ff0-4d94-865a-c2351038db8a	2027-01-06 07:06:41.703577+00	\N	\N
 \.
 COPY public.operator_actions (id, operator_id, action, provider_id, request_id, reason, created_at) FROM stdin;
-1	f10b4e98-4533-4799-a659-aeac007168e7	approve	39bffc12-181c-424c-816f-9457207ff18c	\N	\N	2027-01-06 06:19:45.089257+00
+1	ccd40cf0-aff4-4847-b3d7-d21b39e2cef7	approve	7694e5ae-66df-46b9-824a-b0741a095ef2	\N	\N	2027-01-06 07:06:39.552261+00
 \.
 COPY public.payments (id, request_id, state, amount, currency, card_ref, remember_card, checkout_url, error, created_at, submitted_at) FROM stdin;
-dfbbb5ed7cdc0e68ba5fc6839a755d	6525b75c-1be9-4c8d-9843-b71d39fffbcc	succeeded	10000	USD	\N	f	http://127.0.0.1:34731/trial/checkout/payment_link/roadside_trial/dfbbb5ed7cdc0e68ba5fc6839a755d	\N	2027-01-06 06:19:45.291+00	2027-01-06 06:19:45.291+00
-b9b7719cfbb9c1a91360c6f3b5d104	03ca6db5-c181-4af3-a8dc-27c242481a44	succeeded	10000	USD	\N	f	http://127.0.0.1:34731/trial/checkout/payment_link/roadside_trial/b9b7719cfbb9c1a91360c6f3b5d104	\N	2027-01-06 06:19:45.695+00	2027-01-06 06:19:45.695+00
-0fcb639d64dee45e873037ed8966ef	45b9b255-4a3e-4153-ae2b-20f258cdc8da	succeeded	10000	USD	\N	f	http://127.0.0.1:34731/trial/checkout/payment_link/roadside_trial/0fcb639d64dee45e873037ed8966ef	\N	2027-01-06 06:19:46.153+00	2027-01-06 06:19:46.153+00
+9fb2dd97fe4e28df342b1d458b5272	8c41b78a-b90c-4ea9-84c8-fafbbdfae286	succeeded	10000	USD	\N	f	http://127.0.0.1:36683/trial/checkout/payment_link/roadside_trial/9fb2dd97fe4e28df342b1d458b5272	\N	2027-01-06 07:06:40.155+00	2027-01-06 07:06:40.155+00
+d6564144a0c7ae7c93c729199b805b	cdd23d05-c981-4497-b6fe-e618d3923425	succeeded	10000	USD	\N	f	http://127.0.0.1:36683/trial/checkout/payment_link/roadside_trial/d6564144a0c7ae7c93c729199b805b	\N	2027-01-06 07:06:40.886+00	2027-01-06 07:06:40.886+00
+9bc174380898b0fe02e7101f801c66	5d633339-8ff0-4d94-865a-c2351038db8a	succeeded	10000	USD	\N	f	http://127.0.0.1:36683/trial/checkout/payment_link/roadside_trial/9bc174380898b0fe02e7101f801c66	\N	2027-01-06 07:06:41.452+00	2027-01-06 07:06:41.452+00
 \.
 COPY public.phone_codes (id, phone, purpose, code_hash, account, tries, anonymous_tries, sent_at) FROM stdin;
 \.
 COPY public.price_items (provider_id, problem_type, amount, currency) FROM stdin;
-39bffc12-181c-424c-816f-9457207ff18c	flat_tyre	10000	USD
+7694e5ae-66df-46b9-824a-b0741a095ef2	flat_tyre	10000	USD
 \.
-COPY public.provider_positions (provider_id, seen_at, lat, lng, point, listed, vehicle_types, prices, currency, business_name, kind, rating_avg, rating_count) FROM stdin;
-39bffc12-181c-424c-816f-9457207ff18c	2027-01-06 06:19:45.188364+00	45.0703	7.6869	(0.6998922568247805, 0.0944662035014895, 0.7079738450202314)	f	{car,motorcycle}	{"flat_tyre": 10000}	USD	Ridge Road Towing	both	4	1
+COPY public.provider_positions (provider_id, seen_at, lat, lng, point, listed, vehicle_types, prices, summary) FROM stdin;
+7694e5ae-66df-46b9-824a-b0741a095ef2	2027-01-06 07:06:39.889318+00	45.0703	7.6869	(0.6998922568247805, 0.0944662035014895, 0.7079738450202314)	f	{car,motorcycle}	{"flat_tyre": 10000}	"id":"7694e5ae-66df-46b9-824a-b0741a095ef2","businessName":"Ridge Road Towing","kind":"both","currency":"USD","ratingAvg":4,"ratingCount":1
 \.
 COPY public.provider_profiles (user_id, business_name, kind, vehicle_types, base_lat, base_lng, status, status_reason, available, busy, rating_sum, rating_count, created_at) FROM stdin;
-39bffc12-181c-424c-816f-9457207ff18c	Ridge Road Towing	both	{car,motorcycle}	45.0703	7.6869	approved	\N	t	t	4	1	2027-01-06 06:19:44.840588+00
+7694e5ae-66df-46b9-824a-b0741a095ef2	Ridge Road Towing	both	{car,motorcycle}	45.0703	7.6869	approved	\N	t	t	4	1	2027-01-06 07:06:39.271301+00
 \.
 COPY public.rate_limits (key, points, expire) FROM stdin;
-codesByPhoneAndAddress:+12025550101 127.0.0.1	1	1799219984121
-codesByPhone:+12025550101	1	1799219984131
-codesByPhoneAndAddress:+12025550102 127.0.0.1	1	1799219984505
-codesByPhone:+12025550102	1	1799219984512
-codesByAddress:127.0.0.1	2	1799219984131
-accountCallsByAddress:127.0.0.1	5	1799216684081
-signInsByPhone:+12025550103	1	1799219984889
-writesByUser:f544f97a-991c-4554-a282-32290ddcfe48	7	1799216444470
-paymentsByUser:f544f97a-991c-4554-a282-32290ddcfe48	3	1799216445288
-reportsByUser:f544f97a-991c-4554-a282-32290ddcfe48	1	1799219986323
+codesByPhoneAndAddress:+12025550101 127.0.0.1	1	1799222798259
+codesByPhone:+12025550101	1	1799222798266
+codesByPhoneAndAddress:+12025550102 127.0.0.1	1	1799222798931
+codesByPhone:+12025550102	1	1799222798932
+codesByAddress:127.0.0.1	2	1799222798267
+accountCallsByAddress:127.0.0.1	5	1799219498184
+signInsByPhone:+12025550103	1	1799222799354
+writesByUser:c3e3f1a9-f333-45f6-9401-f16bb206df46	7	1799219258866
+paymentsByUser:c3e3f1a9-f333-45f6-9401-f16bb206df46	3	1799219260151
+reportsByUser:c3e3f1a9-f333-45f6-9401-f16bb206df46	1	1799222801763
 \.
 COPY public.ratings (request_id, stars, comment, created_at) FROM stdin;
-6525b75c-1be9-4c8d-9843-b71d39fffbcc	4	Quick	2027-01-06 06:19:45.632929+00
+8c41b78a-b90c-4ea9-84c8-fafbbdfae286	4	Quick	2027-01-06 07:06:40.71799+00
 \.
 COPY public.refunds (payment_id, request_id, service_id, state, failures, error, created_at, settled_at) FROM stdin;
-b9b7719cfbb9c1a91360c6f3b5d104	03ca6db5-c181-4af3-a8dc-27c242481a44	b3c98c3bc83c32686e06374ed033a7	succeeded	0	\N	2027-01-06 06:19:45.922935+00	2027-01-06 06:19:45.99+00
+d6564144a0c7ae7c93c729199b805b	cdd23d05-c981-4497-b6fe-e618d3923425	d440c1df1c1546947fba2e79afc076	succeeded	0	\N	2027-01-06 07:06:41.148963+00	2027-01-06 07:06:41.246+00
 \.
 COPY public.request_moves (request_id, status, serial, actor, actor_id, created_at) FROM stdin;
-6525b75c-1be9-4c8d-9843-b71d39fffbcc	paid	1	system	\N	2027-01-06 06:19:45.434+00
-6525b75c-1be9-4c8d-9843-b71d39fffbcc	received	2	provider	39bffc12-181c-424c-816f-9457207ff18c	2027-01-06 06:19:45.518+00
-6525b75c-1be9-4c8d-9843-b71d39fffbcc	accepted	3	provider	39bffc12-181c-424c-816f-9457207ff18c	2027-01-06 06:19:45.552+00
-6525b75c-1be9-4c8d-9843-b71d39fffbcc	arrived	4	customer	f544f97a-991c-4554-a282-32290ddcfe48	2027-01-06 06:19:45.61+00
-6525b75c-1be9-4c8d-9843-b71d39fffbcc	completed	5	provider	39bffc12-181c-424c-816f-9457207ff18c	2027-01-06 06:19:45.619+00
-03ca6db5-c181-4af3-a8dc-27c242481a44	paid	6	system	\N	2027-01-06 06:19:45.773+00
-03ca6db5-c181-4af3-a8dc-27c242481a44	received	7	provider	39bffc12-181c-424c-816f-9457207ff18c	2027-01-06 06:19:45.871+00
-03ca6db5-c181-4af3-a8dc-27c242481a44	refused	8	provider	39bffc12-181c-424c-816f-9457207ff18c	2027-01-06 06:19:45.934+00
-03ca6db5-c181-4af3-a8dc-27c242481a44	refunded	9	system	\N	2027-01-06 06:19:45.99+00
-45b9b255-4a3e-4153-ae2b-20f258cdc8da	paid	10	system	\N	2027-01-06 06:19:46.208+00
-45b9b255-4a3e-4153-ae2b-20f258cdc8da	received	11	provider	39bffc12-181c-424c-816f-9457207ff18c	2027-01-06 06:19:46.281+00
-45b9b255-4a3e-4153-ae2b-20f258cdc8da	accepted	12	provider	39bffc12-181c-424c-816f-9457207ff18c	2027-01-06 06:19:46.298+00
+8c41b78a-b90c-4ea9-84c8-fafbbdfae286	paid	1	system	\N	2027-01-06 07:06:40.329+00
+8c41b78a-b90c-4ea9-84c8-fafbbdfae286	received	2	provider	7694e5ae-66df-46b9-824a-b0741a095ef2	2027-01-06 07:06:40.436+00
+8c41b78a-b90c-4ea9-84c8-fafbbdfae286	accepted	3	provider	7694e5ae-66df-46b9-824a-b0741a095ef2	2027-01-06 07:06:40.504+00
+8c41b78a-b90c-4ea9-84c8-fafbbdfae286	arrived	4	customer	c3e3f1a9-f333-45f6-9401-f16bb206df46	2027-01-06 07:06:40.586+00
+8c41b78a-b90c-4ea9-84c8-fafbbdfae286	completed	5	provider	7694e5ae-66df-46b9-824a-b0741a095ef2	2027-01-06 07:06:40.646+00
+cdd23d05-c981-4497-b6fe-e618d3923425	paid	6	system	\N	2027-01-06 07:06:40.973+00
+cdd23d05-c981-4497-b6fe-e618d3923425	received	7	provider	7694e5ae-66df-46b9-824a-b0741a095ef2	2027-01-06 07:06:41.086+00
+cdd23d05-c981-4497-b6fe-e618d3923425	refused	8	provider	7694e5ae-66df-46b9-824a-b0741a095ef2	2027-01-06 07:06:41.157+00
+cdd23d05-c981-4497-b6fe-e618d3923425	refunded	9	system	\N	2027-01-06 07:06:41.246+00
+5d633339-8ff0-4d94-865a-c2351038db8a	paid	10	system	\N	2027-01-06 07:06:41.562+00
+5d633339-8ff0-4d94-865a-c2351038db8a	received	11	provider	7694e5ae-66df-46b9-824a-b0741a095ef2	2027-01-06 07:06:41.676+00
+5d633339-8ff0-4d94-865a-c2351038db8a	accepted	12	provider	7694e5ae-66df-46b9-824a-b0741a095ef2	2027-01-06 07:06:41.711+00
 \.
 COPY public.service_requests (id, serial, incident_id, customer_id, provider_id, price, commission, provider_net, currency, vehicle, status, payment_ref, refusal_reason, cancel_reason, answer_by, created_at, paid_at, received_at, accepted_at, refused_at, expired_at, arrived_at, completed_at, cancelled_at, refunded_at) FROM stdin;
-6525b75c-1be9-4c8d-9843-b71d39fffbcc	1	d085077f-9f9a-4c44-a078-fae199efb7b8	f544f97a-991c-4554-a282-32290ddcfe48	39bffc12-181c-424c-816f-9457207ff18c	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	completed	dfbbb5ed7cdc0e68ba5fc6839a755d	\N	\N	2027-01-06 06:24:45.434+00	2027-01-06 06:19:45.232691+00	2027-01-06 06:19:45.434+00	2027-01-06 06:19:45.518+00	2027-01-06 06:19:45.552+00	\N	\N	2027-01-06 06:19:45.61+00	2027-01-06 06:19:45.619+00	\N	\N
-03ca6db5-c181-4af3-a8dc-27c242481a44	2	37507bfb-268a-4f00-814f-72faa0cd0b66	f544f97a-991c-4554-a282-32290ddcfe48	39bffc12-181c-424c-816f-9457207ff18c	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	refunded	b9b7719cfbb9c1a91360c6f3b5d104	too_far	\N	2027-01-06 06:24:45.773+00	2027-01-06 06:19:45.668091+00	2027-01-06 06:19:45.773+00	2027-01-06 06:19:45.871+00	\N	2027-01-06 06:19:45.934+00	\N	\N	\N	\N	2027-01-06 06:19:45.99+00
-45b9b255-4a3e-4153-ae2b-20f258cdc8da	3	a2abcd27-70d5-4672-b606-0ce26e84a7ae	f544f97a-991c-4554-a282-32290ddcfe48	39bffc12-181c-424c-816f-9457207ff18c	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	accepted	0fcb639d64dee45e873037ed8966ef	\N	\N	2027-01-06 06:24:46.208+00	2027-01-06 06:19:46.126738+00	2027-01-06 06:19:46.208+00	2027-01-06 06:19:46.281+00	2027-01-06 06:19:46.298+00	\N	\N	\N	\N	\N	\N
+8c41b78a-b90c-4ea9-84c8-fafbbdfae286	1	2561310a-5ab3-4dab-bd02-7d1f3408df4b	c3e3f1a9-f333-45f6-9401-f16bb206df46	7694e5ae-66df-46b9-824a-b0741a095ef2	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	completed	9fb2dd97fe4e28df342b1d458b5272	\N	\N	2027-01-06 07:11:40.329+00	2027-01-06 07:06:40.038684+00	2027-01-06 07:06:40.329+00	2027-01-06 07:06:40.436+00	2027-01-06 07:06:40.504+00	\N	\N	2027-01-06 07:06:40.586+00	2027-01-06 07:06:40.646+00	\N	\N
+cdd23d05-c981-4497-b6fe-e618d3923425	2	d1979365-914f-4a15-92c6-85158e161521	c3e3f1a9-f333-45f6-9401-f16bb206df46	7694e5ae-66df-46b9-824a-b0741a095ef2	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	refunded	d6564144a0c7ae7c93c729199b805b	too_far	\N	2027-01-06 07:11:40.973+00	2027-01-06 07:06:40.804887+00	2027-01-06 07:06:40.973+00	2027-01-06 07:06:41.086+00	\N	2027-01-06 07:06:41.157+00	\N	\N	\N	\N	2027-01-06 07:06:41.246+00
+5d633339-8ff0-4d94-865a-c2351038db8a	3	365f7b23-e104-4f51-b0ff-8af802b97bc4	c3e3f1a9-f333-45f6-9401-f16bb206df46	7694e5ae-66df-46b9-824a-b0741a095ef2	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	accepted	9bc174380898b0fe02e7101f801c66	\N	\N	2027-01-06 07:11:41.562+00	2027-01-06 07:06:41.388603+00	2027-01-06 07:06:41.562+00	2027-01-06 07:06:41.676+00	2027-01-06 07:06:41.711+00	\N	\N	\N	\N	\N	\N
 \.
 COPY public.sessions (id, user_id, push_endpoint, expires_at) FROM stdin;
-164da508-d14f-4671-acd1-348abd74695f	f544f97a-991c-4554-a282-32290ddcfe48	\N	2029-01-05 06:19:44.40513+00
-2a62eb50-8ac2-437c-af2f-bb0fcc939fbc	39bffc12-181c-424c-816f-9457207ff18c	\N	2029-01-05 06:19:44.792872+00
-0b9f97c2-da8b-4672-a501-9b1e202668ab	f10b4e98-4533-4799-a659-aeac007168e7	\N	2027-01-07 06:19:45.074566+00
+63b86927-cd87-47b1-8ef6-400aee654005	c3e3f1a9-f333-45f6-9401-f16bb206df46	\N	2029-01-05 07:06:38.747624+00
+89663a43-d897-4692-b398-8623ab9752b9	7694e5ae-66df-46b9-824a-b0741a095ef2	\N	2029-01-05 07:06:39.205171+00
+0d188709-2235-4f6e-957e-fb6d64f9ee6f	ccd40cf0-aff4-4847-b3d7-d21b39e2cef7	\N	2027-01-07 07:06:39.494387+00
 \.
 COPY public.socket_io_attachments (id, created_at, payload) FROM stdin;
 \.
 COPY public.users (id, auth_id, role, full_name, phone, password_hash, push_endpoint, card_ref, card_last4, created_at) FROM stdin;
-f10b4e98-4533-4799-a659-aeac007168e7	16088e42-87c3-4cbc-8f4d-42de52a4fc6d	operator	Test Operator	+12025550103	$2b$10$Dr8u.RBQYD5R6wZil8KZTeoDTo6qNGnuYYEdkDsR7QYTmSQXkbbJ2	\N	\N	\N	2027-01-06 06:19:44.007827+00
-f544f97a-991c-4554-a282-32290ddcfe48	74c34dbb-1254-47ec-b2dc-5a901cffdaad	customer	Test customer	+12025550101	$2b$10$TbT9uKq7EsGrzEVEuhz5eeP14lsbEUwG3fx3i/x7pFWCvu3ICsRKG	\N	\N	\N	2027-01-06 06:19:44.40513+00
-39bffc12-181c-424c-816f-9457207ff18c	fc72e803-fb79-4703-a9c2-0beeaab1185f	provider	Test provider	+12025550102	$2b$10$WSWTnbsmf9hVD39T6sKLe.w/mbsvWPtk2sswhhRahv7sRCBWCLSte	\N	\N	\N	2027-01-06 06:19:44.792872+00
+ccd40cf0-aff4-4847-b3d7-d21b39e2cef7	3eb477ce-29a4-4511-99cc-eea45ea760cf	operator	Test Operator	+12025550103	$2b$10$Oldxo7NpuZ7tWELeMuMVkOQeMZ/5gT6uV7Wn7NS0hM68c4k6utvxq	\N	\N	\N	2027-01-06 07:06:38.04285+00
+c3e3f1a9-f333-45f6-9401-f16bb206df46	3c7e5ada-d964-4e5d-b03a-05c1c20df0a7	customer	Test customer	+12025550101	$2b$10$dN9X5ohwauIwRZwZHxW84eKNbOBhXheAIfb/10rcPIvvXTnrERFou	\N	\N	\N	2027-01-06 07:06:38.747624+00
+7694e5ae-66df-46b9-824a-b0741a095ef2	6721e03a-43fe-4389-a2e3-d24538a85a13	provider	Test provider	+12025550102	$2b$10$6T6jHXON/qirEULubpCVaejExiOUb.Xolh.OCsN9vGEUzPMaZIVsK	\N	\N	\N	2027-01-06 07:06:39.205171+00
 \.
 COPY public.vehicles (id, owner_id, type, make, model, plate, colour, year, created_at, deleted_at) FROM stdin;
-8638fcaf-c77a-4e3a-b66c-b4a0a6b71285	f544f97a-991c-4554-a282-32290ddcfe48	car	Skoda	Octavia	AB-123	Green	\N	2027-01-06 06:19:44.481684+00	\N
+cd770ee5-e411-4229-84b6-eedbacd51d12	c3e3f1a9-f333-45f6-9401-f16bb206df46	car	Skoda	Octavia	AB-123	Green	\N	2027-01-06 07:06:38.904374+00	\N
 \.
 COPY public.wallet_entries (id, provider_id, request_id, kind, amount, created_at) FROM stdin;
-1	39bffc12-181c-424c-816f-9457207ff18c	6525b75c-1be9-4c8d-9843-b71d39fffbcc	earning	9000	2027-01-06 06:19:45.619449+00
+1	7694e5ae-66df-46b9-824a-b0741a095ef2	8c41b78a-b90c-4ea9-84c8-fafbbdfae286	earning	9000	2027-01-06 07:06:40.642657+00
 \.
 SELECT pg_catalog.setval('public.cases_id_seq', 1, true);
 SELECT pg_catalog.setval('public.notifications_id_seq', 12, true);
