@@ -36,10 +36,25 @@ const VISIBLE_TO = {
 	provider: "provider_id = $1 AND paid_at IS NOT NULL",
 };
 
-export const listDetails = (user, { open, incidentId, cursor = NEWEST }) => {
+const RECENT_HOURS = 6;
+
+// The last request paid for, while its ending leaves the customer something to do.
+const looseEnd = visible => `
+	SELECT id FROM (SELECT * FROM service_requests WHERE ${visible} AND payment_ref IS NOT NULL
+		ORDER BY serial DESC LIMIT 1) newest
+	WHERE coalesce(refused_at, expired_at, cancelled_at, completed_at)
+			> now() - interval '${RECENT_HOURS} hours'
+		AND coalesce(cancel_reason, '') NOT IN ('customer', 'replaced')
+		AND NOT EXISTS (SELECT FROM ratings WHERE request_id = newest.id)`;
+
+export const listDetails = (user, { open, current, incidentId, cursor = NEWEST }) => {
 	const conditions = [VISIBLE_TO[user.role], "serial < $2"];
 	if (open !== undefined)
 		conditions.push(`${open ? "" : "NOT"} ${statusIn(OPEN_STATUSES)}`);
+	if (current) {
+		const ended = looseEnd(VISIBLE_TO[user.role]);
+		conditions.push(`(${statusIn(OPEN_STATUSES)} OR id IN (${ended}))`);
+	}
 	if (incidentId) conditions.push("incident_id = $3");
 	return sql(
 		withDetails(`SELECT * FROM service_requests WHERE ${conditions.join(" AND ")}

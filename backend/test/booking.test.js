@@ -217,6 +217,31 @@ describe("who sees what", () => {
 		assert.deepEqual(await listed(await app.customer()), []);
 	});
 
+	test("the current list adds the last paid request while its ending calls for action", async () => {
+		const current = async person =>
+			(await person.get("/requests?current=true")).items.map(({ id }) => id);
+		const { customer, provider, request } = await app.at("paid");
+		await act(provider, request, "refuse");
+		assert.deepEqual(await current(await app.customer()), []);
+		await backdate("service_requests", { id: request.id }, ["refused_at"], 6 * 3600 - 60);
+		assert.deepEqual(await current(customer), [request.id]);
+		await backdate("service_requests", { id: request.id }, ["refused_at"], 120);
+		assert.deepEqual(await current(customer), []);
+
+		const again = await app.at("paid");
+		await act(again.provider, again.request, "refuse");
+		const next = await rebook(
+			again.customer,
+			again.request,
+			await app.provider(again.provider.spot),
+		);
+		assert.deepEqual(await current(again.customer), [next.id, again.request.id]);
+		await app.pay(again.customer, next);
+		assert.deepEqual(await current(again.customer), [next.id]);
+		await act(again.customer, next, "cancel");
+		assert.deepEqual(await current(again.customer), []);
+	});
+
 	test("the words of a complaint do not reach the other party", async () => {
 		const { customer, provider, request } = await app.at("accepted");
 		await act(customer, request, "report", { reason: "Rude on the phone" });

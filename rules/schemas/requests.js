@@ -43,6 +43,7 @@ export const reasonSchema = objectOf({ reason: textField(LIMITS.note) });
 
 export const requestsQuerySchema = pageQuerySchema.extend({
 	open: flagInQuery,
+	current: flagInQuery,
 	incidentId: idField.optional(),
 });
 
