@@ -10,11 +10,12 @@ import { useNarrow } from "./useNarrow";
 // Over the map, larger text would leave no map. The screen reader and Payment have it whole.
 const LARGEST_TEXT = 1.4;
 
-const standingOf = ({ point, source, rough, doubt, accuracyM }) => {
+const standingOf = ({ point, source, atIncident, rough, doubt, accuracyM }) => {
 	const worded = (key, icon, tone) => ({
 		icon,
 		tone,
 		words: i18n.t(`search.standing.${key}`, {
+			context: atIncident ? "incident" : undefined,
 			distance: formatDistance(Math.max(10, accuracyM ?? 0)),
 		}),
 	});

@@ -56,6 +56,7 @@ export const usePin = incident => {
 		point,
 		address,
 		source: placed ? "placed" : device.fix ? "device" : guess?.source,
+		atIncident: Boolean(placed?.id),
 		accuracyM: placed ? undefined : device.fix?.accuracyM,
 		rough: !placed && Boolean(doubt),
 		doubt: placed && !yielding ? null : doubt,
