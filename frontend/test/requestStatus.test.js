@@ -5,6 +5,7 @@ import {
 	currentRoute,
 	fill,
 	goTo,
+	loseSignal,
 	scenes,
 	server,
 	setAppState,
@@ -116,6 +117,31 @@ test("a cancellation that fails is shown, and can be tried again", async () => {
 	await tap("Yes, cancel it");
 	await screen.findByText("You cancelled this request.");
 	await screen.findByText("$100.00 refunded");
+});
+
+test("an arrival that cannot be sent shows one banner, which leaves with the outage", async () => {
+	await openAt("accepted");
+	const restore = await loseSignal();
+	await tap(ARRIVED.name);
+	await screen.findByText("Arrival is not confirmed yet. Tap again.");
+	expect(screen.getAllByText(/No connection/)).toHaveLength(1);
+
+	await restore();
+	await waitFor(() => expect(screen.queryByText(/No connection/)).toBeNull());
+	await tap(ARRIVED.name);
+	await screen.findByText("Help is here");
+});
+
+test("once accepted, a cancellation goes to the operator", async () => {
+	const { customer, path } = await openAt("accepted");
+	await tap("Ask to cancel");
+	await tap("Ask Roadside");
+	await screen.findByText(/^A cancellation was asked for/);
+	expect(screen.queryByRole("button", { name: "Ask to cancel" })).toBeNull();
+	expect(await customer.get(path)).toMatchObject({
+		status: "accepted",
+		case: { kind: "cancellation", status: "open" },
+	});
 });
 
 test("a reported problem shows as open, and then with the operator's note", async () => {

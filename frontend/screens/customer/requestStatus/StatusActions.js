@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { canMove, unservedCause } from "@roadside/rules";
+import { BUSY_STATUSES, canMove, unservedCause } from "@roadside/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, ConfirmDialog, ErrorBanner, Text } from "../../../components";
+import { Button, ConfirmDialog, ErrorBanner, showToast, Text } from "../../../components";
 import { formatMoney } from "../../../locales/format";
 import {
 	useCancelRequestMutation,
@@ -11,6 +11,7 @@ import {
 } from "../../../store/requests";
 import { searchAgainFor } from "../orders";
 
+/** Cancels, or once the job is accepted asks the operator to. */
 const Cancel = ({ request }) => {
 	const { t } = useTranslation();
 	const [asking, setAsking] = useState(false);
@@ -19,25 +20,38 @@ const Cancel = ({ request }) => {
 		setAsking(false);
 		reset();
 	};
+	const send = async () => {
+		const { data } = await cancel({ requestId: request.id });
+		if (!data) return;
+		close();
+		if (!data.cancelledAt)
+			showToast({ icon: "flag", tone: "amber", title: t("request.cancel.asked") });
+	};
+
+	const busy = BUSY_STATUSES.includes(request.status);
+	const asked = request.case?.status === "open" && request.case.kind === "cancellation";
+	if (busy ? asked : !canMove("customer", request.status, "cancelled")) return null;
+	const context = busy ? "busy" : undefined;
 	return (
 		<>
 			<Button
 				variant="quiet"
-				title={t("request.cancel.action")}
+				title={t("request.cancel.action", { context })}
 				onPress={() => setAsking(true)}
 			/>
 			<ConfirmDialog
 				danger
 				visible={asking}
-				title={t("request.cancel.title")}
+				title={t("request.cancel.title", { context })}
 				message={t(request.paidAt ? "request.cancel.paid" : "request.cancel.unpaid", {
+					context,
 					price: formatMoney(request.price, request.currency),
 				})}
-				confirmTitle={t("request.cancel.confirm")}
+				confirmTitle={t("request.cancel.confirm", { context })}
 				cancelTitle={t("request.cancel.keep")}
 				loading={isLoading}
 				error={error}
-				onConfirm={() => cancel({ requestId: request.id })}
+				onConfirm={send}
 				onCancel={close}
 			/>
 		</>
@@ -48,20 +62,21 @@ const ConfirmArrival = ({ request }) => {
 	const { t } = useTranslation();
 	const [confirm, { isLoading, error }] = useConfirmArrivalMutation();
 	const allowed = canMove("customer", request.status, "arrived");
-	const send = () => confirm({ requestId: request.id });
+	// The screen's own banner tells of an outage, and leaves when it ends.
+	const refused = error?.retryable === false;
 	return (
 		<>
-			<ErrorBanner error={error} onRetry={send} />
-			{allowed && !error && (
-				<Text center variant="small" tone="muted">
-					{t("request.arrived.hint")}
+			{refused && <ErrorBanner error={error} />}
+			{allowed && !refused && (
+				<Text center variant="small" tone={error ? "amber" : "muted"} aria-live="polite">
+					{t(error ? "request.arrived.unsent" : "request.arrived.hint")}
 				</Text>
 			)}
 			<Button
 				title={t("request.arrived.action")}
 				disabled={!allowed}
 				loading={isLoading}
-				onPress={send}
+				onPress={() => confirm({ requestId: request.id })}
 			/>
 		</>
 	);
@@ -107,17 +122,20 @@ export const StatusActions = ({ request }) => {
 	}
 	if (request.arrivedAt) {
 		return (
-			<Button
-				variant="secondary"
-				title={t("request.home")}
-				onPress={() => navigation.popTo("Home")}
-			/>
+			<>
+				<Cancel request={request} />
+				<Button
+					variant="secondary"
+					title={t("request.home")}
+					onPress={() => navigation.popTo("Home")}
+				/>
+			</>
 		);
 	}
 	// Cancel sits above, so that an acceptance moves no other button under the finger.
 	return (
 		<>
-			{canMove("customer", status, "cancelled") && <Cancel request={request} />}
+			<Cancel request={request} />
 			{request.paidAt && <ConfirmArrival request={request} />}
 			{!request.paidAt && request.paymentState !== "processing" && (
 				<Button
