@@ -38,6 +38,12 @@ export const requestsApi = api.injectEndpoints({
 			transformResponse: page => page.items,
 			providesTags: ["Requests"],
 		}),
+		// The open requests, and the last one paid for if it ended lately with something left to do.
+		getCurrentRequests: build.query({
+			query: () => ({ url: "/requests", params: { current: true } }),
+			transformResponse: page => page.items,
+			providesTags: ["Requests"],
+		}),
 		getIncidentRequests: build.query({
 			query: incidentId => ({ url: "/requests", params: { incidentId } }),
 			transformResponse: page => page.items,
@@ -72,6 +78,7 @@ export const {
 	useGetRequestQuery,
 	useGetRequestsInfiniteQuery,
 	useGetOpenRequestsQuery,
+	useGetCurrentRequestsQuery,
 	useGetIncidentRequestsQuery,
 	useCreateIncidentMutation,
 	useEditIncidentNoteMutation,

@@ -1,9 +1,10 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import {
 	currentRoute,
 	fill,
 	goTo,
+	restartApp,
 	scenes,
 	server,
 	startApp,
@@ -75,9 +76,9 @@ test("the app reopens on a paid request, and Home keeps a card for it", async ()
 test("a customer who has begun something else is not pulled away", async () => {
 	const customer = await scenes.customer();
 	await scenes.requestAt("paid", customer, await scenes.provider());
-	const release = server.slow("GET /requests?open");
+	const release = server.slow("GET /requests?current");
 	await startApp(customer);
-	await waitForCall("GET /requests?open");
+	await waitForCall("GET /requests?current");
 	await tap("Out of fuel", "radio");
 	release();
 
@@ -95,6 +96,49 @@ test("a request that was never paid for is not resumed", async () => {
 
 	await tap("Back");
 	expect(await screen.findAllByText("Request in progress")).toHaveLength(1);
+});
+
+test("a refusal stays on Home with its refund, until it is dismissed", async () => {
+	const [customer, provider] = await Promise.all([scenes.customer(), scenes.provider()]);
+	const { id, incidentId } = await scenes.requestAt("paid", customer, provider);
+	await startApp(customer);
+	await waitForRoute("RequestStatus");
+	await tap("Back");
+	await provider.post(`/requests/${id}/refuse`);
+	await screen.findByRole("button", { name: "Dismiss" });
+
+	await restartApp();
+	await screen.findByText("Ridge Road Towing refused your request.");
+	await screen.findByText("$100.00 refunded");
+	expect(currentRoute().name).toBe("Home");
+	await tap("Choose another provider");
+	await screen.findByText(/^Place of the breakdown/);
+	expect(currentRoute().params.incident.id).toBe(incidentId);
+
+	await tap("Back");
+	await tap("Dismiss");
+	await scenes
+		.book(customer, provider)
+		.then(({ id }) => customer.post(`/requests/${id}/pay`));
+	await restartApp();
+	// Resuming that payment shows that the list has arrived.
+	await waitForRoute("Payment");
+	expect(
+		screen.queryByText("They cannot come", { includeHiddenElements: true }),
+	).toBeNull();
+});
+
+test("a completed job waits on Home for its rating", async () => {
+	const customer = await scenes.customer();
+	const { id } = await scenes.requestAt("completed", customer, await scenes.provider());
+	await startApp(customer);
+	await tap("Rate job");
+	expect(currentRoute()).toMatchObject({ name: "RateJob", params: { requestId: id } });
+
+	await tap(/^5 /, "radio");
+	await tap("Send rating");
+	await waitForRoute("Home");
+	await waitFor(() => expect(screen.queryByText("All done")).toBeNull());
 });
 
 test("a screen that crashes offers a fresh start", async () => {

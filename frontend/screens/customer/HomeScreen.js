@@ -14,9 +14,10 @@ import {
 import { useSession } from "../../hooks/useSession";
 import { useGetVehiclesQuery } from "../../store/vehicles";
 import { EmergencyBanner } from "./home/EmergencyBanner";
+import { EndedRequestCard } from "./home/EndedRequestCard";
 import { OpenRequestCard } from "./home/OpenRequestCard";
 import { ProblemGrid } from "./home/ProblemGrid";
-import { useOpenRequests } from "./home/useOpenRequests";
+import { useCurrentRequests } from "./home/useCurrentRequests";
 import { LocationPrimer } from "./incidentLocation/LocationPrimer";
 
 const PLACES = [
@@ -30,7 +31,7 @@ export const HomeScreen = ({ navigation }) => {
 	const { user } = useSession();
 	const [problemType, setProblemType] = useState(null);
 	const [note, setNote] = useState("");
-	const open = useOpenRequests({ busy: Boolean(problemType) });
+	const { query, open, ended } = useCurrentRequests({ busy: Boolean(problemType) });
 	// Loaded here so that the next screen, and the offline copy, already have them.
 	useGetVehiclesQuery();
 
@@ -77,7 +78,7 @@ export const HomeScreen = ({ navigation }) => {
 					onPress={() => navigation.navigate(route)}
 				/>
 			))}
-			onRefresh={open.query.refetch}
+			onRefresh={query.refetch}
 			footer={
 				<>
 					{choice}
@@ -89,14 +90,15 @@ export const HomeScreen = ({ navigation }) => {
 				</>
 			}
 		>
-			<QueryBanner query={open.query} />
-			{open.requests.map(request => (
+			<QueryBanner query={query} />
+			{open.map(request => (
 				<OpenRequestCard
 					key={request.id}
 					request={request}
 					onPress={() => navigation.navigate("RequestStatus", { requestId: request.id })}
 				/>
 			))}
+			{ended && <EndedRequestCard request={ended} />}
 			<LocationPrimer problemType={problemType} />
 			<Text role="heading" aria-level={2} variant="title">
 				{t("home.question")}

@@ -1,3 +1,12 @@
+import { OPEN_STATUSES } from "@roadside/rules";
+
+export const isOpen = ({ status }) => OPEN_STATUSES.includes(status);
+
+/** Open, and paid for or being charged. */
+export const holdsMoney = request =>
+	isOpen(request) &&
+	(request.status !== "awaiting_payment" || request.paymentState === "processing");
+
 /** The params that reopen Incident location on a request's incident. */
 export const searchAgainFor = ({ incident }) => ({
 	problemType: incident.problemType,

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "../../../components";
 import { formatMoney } from "../../../locales/format";
 
-const LOOKS = {
+export const REFUND_LOOKS = {
 	pending: { icon: "hourglass", tone: "amber" },
 	succeeded: { icon: "refund", tone: "green" },
 	unsure: { icon: "hourglass", tone: "amber" },
@@ -22,7 +22,7 @@ export const RefundRow = ({ request }) => {
 	const price = formatMoney(request.price, request.currency);
 	return (
 		<Banner
-			{...LOOKS[state]}
+			{...REFUND_LOOKS[state]}
 			title={t(`request.refund.${state}.title`, { price })}
 			message={t(`request.refund.${state}.message`, { price })}
 		/>

@@ -1,50 +1,24 @@
-import { BUSY_STATUSES, UNANSWERED_STATUSES, unservedCause } from "@roadside/rules";
+import { BUSY_STATUSES, UNANSWERED_STATUSES } from "@roadside/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 import { Card, Row, STATUS_EMBLEMS, StatusChip, Text } from "../../../components";
 import { useSecondsLeft } from "../../../hooks/useSecondsLeft";
-import {
-	formatDistance,
-	formatMinutes,
-	formatRefusalReason,
-} from "../../../locales/format";
+import { formatDistance, formatMinutes } from "../../../locales/format";
 import { AnswerCountdown } from "../../shared/AnswerCountdown";
 import { RequestMap } from "../../shared/RequestMap";
 import { Headline } from "./Headline";
 import { ProviderRow } from "./ProviderRow";
 import { RefundRow } from "./RefundRow";
-
-/** The status to speak of, which a refund does not replace, and its wording's variant. */
-const situationOf = request => {
-	const status =
-		unservedCause(request) ?? (request.completedAt ? "completed" : request.status);
-	const contexts = {
-		awaiting_payment: request.paymentState,
-		refused: request.refusalReason && "explained",
-		cancelled: request.cancelReason,
-		completed: request.rating && "rated",
-	};
-	return { status, context: contexts[status] ?? undefined };
-};
+import { situationOf, situationWords } from "./situation";
 
 const Situation = ({ request }) => {
-	const { t } = useTranslation();
-	const { status, context } = situationOf(request);
-	const key = useSecondsLeft(request) === 0 ? "overdue" : status;
-	const words = {
-		context,
-		provider: request.provider.businessName,
-		reason: request.paymentError ?? formatRefusalReason(request.refusalReason),
-		stars: request.rating?.stars,
-	};
-	return (
-		<Headline
-			{...STATUS_EMBLEMS[status]}
-			title={t(`request.situation.${key}.title`, words)}
-			message={t(`request.situation.${key}.message`, words)}
-		/>
+	const status = situationOf(request);
+	const words = situationWords(
+		request,
+		useSecondsLeft(request) === 0 ? "overdue" : status,
 	);
+	return <Headline {...STATUS_EMBLEMS[status]} {...words} />;
 };
 
 const Arrival = ({ request: { etaMinutes, distanceM } }) => {
