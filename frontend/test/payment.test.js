@@ -27,7 +27,7 @@ const atCheckout = outcome =>
 		return { type: "success" };
 	});
 
-const openPayment = async ({ remembered } = {}) => {
+const openPayment = async ({ remembered, alreadyPaid } = {}) => {
 	const [customer, provider] = await Promise.all([scenes.customer(), scenes.provider()]);
 	if (remembered) {
 		const earlier = await scenes.book(customer, provider);
@@ -38,9 +38,11 @@ const openPayment = async ({ remembered } = {}) => {
 		await scenes.until(customer, earlier, "paid");
 		await customer.post(`/requests/${earlier.id}/cancel`);
 	}
+	if (alreadyPaid) await scenes.requestAt("paid", customer, await scenes.provider());
 	const need = { ...provider.spot, vehicleType: "car", problemType: "flat_tyre" };
 	const { items } = await customer.get(`/providers?${new URLSearchParams(need)}`);
 	await startApp(customer);
+	if (alreadyPaid) await tap("Back");
 	await screen.findByRole("radio", { name: "Flat tyre" });
 	await goTo("Payment", {
 		problemType: "flat_tyre",
@@ -75,6 +77,24 @@ test("a double tap makes one request and one charge, with the note and the conse
 		[expect.any(String), "roadside://payment-return", { preferEphemeralSession: true }],
 	]);
 	expect((await customer.get("/me")).rememberedCard).toEqual({ last4: "4242" });
+});
+
+test("a second payment for one vehicle waits for the customer's word", async () => {
+	const { openRequests } = await openPayment({ alreadyPaid: true });
+	const [first] = await openRequests();
+	await tap(PAY);
+	await tap("Open that request");
+	expect(currentRoute()).toMatchObject({
+		name: "RequestStatus",
+		params: { requestId: first.id },
+	});
+	expect(server.calls("POST /incidents")).toEqual([]);
+
+	await tap("Back");
+	await tap(PAY);
+	await tap(`${PAY} for a second`);
+	await waitForRoute("RequestStatus");
+	expect(await openRequests()).toMatchObject([{ status: "paid" }, { status: "paid" }]);
 });
 
 test("a declined checkout stays here, and the next try pays the same request", async () => {

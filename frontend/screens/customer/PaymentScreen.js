@@ -16,7 +16,9 @@ import { CardChoice } from "./payment/CardChoice";
 import { Checkout } from "./payment/Checkout";
 import { OrderCard } from "./payment/OrderCard";
 import { PaymentFooter } from "./payment/PaymentFooter";
+import { SecondPaymentDialog } from "./payment/SecondPaymentDialog";
 import { showStatus, useLeaving } from "./payment/useLeaving";
+import { useSecondPayment } from "./payment/useSecondPayment";
 
 const OrderPayment = ({ order }) => {
 	const { t } = useTranslation();
@@ -25,6 +27,7 @@ const OrderPayment = ({ order }) => {
 	const payment = usePayment(order, requestId => showStatus(navigation, requestId));
 	const { phase, error, requestId } = payment;
 	const { provider } = order;
+	const second = useSecondPayment(order.vehicleId, requestId);
 
 	const form = useForm({
 		schema: incidentNoteSchema,
@@ -36,7 +39,9 @@ const OrderPayment = ({ order }) => {
 		onSubmit: ({ note }) => {
 			Keyboard.dismiss();
 			const { newCard, rememberCard } = form.values;
-			payment.pay({ note, newCard, rememberCard: newCard && rememberCard });
+			second.guard(() =>
+				payment.pay({ note, newCard, rememberCard: newCard && rememberCard }),
+			);
 		},
 	});
 	useLeaving(payment, form.values.note);
@@ -83,6 +88,7 @@ const OrderPayment = ({ order }) => {
 			{phase === "checkout" && (
 				<Checkout url={payment.checkoutUrl} onClose={payment.closeCheckout} />
 			)}
+			<SecondPaymentDialog {...second} price={price} />
 			<ConfirmDialog
 				visible={error?.code === "price_changed"}
 				title={t("payment.priceChanged.title")}
