@@ -1,12 +1,15 @@
 import bcrypt from "bcrypt";
 import { UniqueConstraintError } from "sequelize";
-import { conflict, invalid } from "../errors.js";
+import { ApiError, conflict, invalid } from "../errors.js";
 import { PhoneCode } from "../models/PhoneCode.js";
 import { ProviderProfile } from "../models/ProviderProfile.js";
 import { User, readOwnUser } from "../models/User.js";
 import { redeemCode, sendCode, spendCodeLimits } from "./codes.js";
 import { forgive, spend } from "./limits.js";
 import { endSessions, startSession } from "./sessions.js";
+
+// Each costs a password check.
+const SIGN_UPS_TRIED = 3;
 
 const hashPassword = password => bcrypt.hash(password, 10);
 
@@ -58,10 +61,26 @@ export const verifyPhone = ({ phone, code, signUpId }) =>
 		startSession(await createUser({ ...account, phone })),
 	);
 
+/** Sends whoever knows a waiting sign-up's password back to its code. */
+const refuseIfUnverified = async (phone, password) => {
+	const waiting = await PhoneCode.findAll({
+		where: { phone, purpose: "sign_up" },
+		order: [["sentAt", "DESC"]],
+		limit: SIGN_UPS_TRIED,
+	});
+	for (const { id: signUpId, account } of waiting) {
+		if (await bcrypt.compare(password, account.passwordHash)) {
+			const message = "Enter the code that we texted to finish signing up.";
+			throw new ApiError(422, "phone_unverified", message, { signUpId });
+		}
+	}
+};
+
 export const signIn = async ({ phone, password }, address) => {
 	await spend("signInsByPhoneAndAddress", `${phone} ${address}`);
 	await spend("signInsByPhone", phone);
 	const user = await findByPhone(phone);
+	if (!user) await refuseIfUnverified(phone, password);
 	if (!user || !(await bcrypt.compare(password, user.passwordHash))) {
 		throw invalid({ password: "The phone number or the password is wrong." });
 	}

@@ -85,6 +85,26 @@ test("there is no account until the code is entered, and the code works once", a
 	);
 });
 
+test("signing in to a waiting sign-up leads back to its own code, with no token", async () => {
+	const { phone, signUpId, code } = await begin(newPhone());
+	await begin(phone, RIVAL);
+	const signIn = async password => {
+		const json = { phone, password };
+		const { status, body } = await exchange(`${app.url}/auth/sign-in`, { json });
+		return [status, body.error.code, body.error.signUpId, body.token];
+	};
+	const wrong = [422, "invalid", undefined, undefined];
+	assert.deepEqual(await signIn("nobody's password"), wrong);
+	assert.deepEqual(await signIn(PASSWORD), [
+		422,
+		"phone_unverified",
+		signUpId,
+		undefined,
+	]);
+	assert.ok((await verify({ phone, signUpId, code })).token);
+	assert.deepEqual(await signIn(RIVAL.password), wrong);
+});
+
 test("a code lives for ten minutes", async () => {
 	const started = await begin(newPhone());
 	await ageCode(started.phone, 601);

@@ -43,6 +43,23 @@ test("a new customer reaches Home only after the code and a first vehicle", asyn
 	expect(screen.queryByRole("button", { name: "Back" })).toBeNull();
 });
 
+test("an interrupted sign-up is finished by signing in", async () => {
+	const phone = newPhone();
+	await signUpAs(phone);
+	await waitForRoute("VerifyCode");
+	const code = await scenes.lastCode(phone);
+
+	await restartApp();
+	await tap("Sign in");
+	await waitForRoute("SignIn");
+	await fill({ "Phone number": phone, Password: PASSWORD });
+	await tap("Sign in");
+	await waitForRoute("VerifyCode");
+	await fill({ Code: code });
+	await tap("Verify");
+	await waitForRoute("AddVehicle");
+});
+
 test("bad input is named beside its field", async () => {
 	await startApp();
 	await tap("Sign up");

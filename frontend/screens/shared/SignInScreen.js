@@ -13,7 +13,12 @@ export const SignInScreen = ({ navigation, route }) => {
 	const form = useForm({
 		schema: useAccountSchemas().signIn,
 		initialValues: { phone: route.params?.phone ?? "", password: "" },
-		onSubmit: async typed => session.open(await signIn(typed).unwrap()),
+		onSubmit: async typed => {
+			const { data, error } = await signIn(typed);
+			if (!error) return session.open(data);
+			if (error.code !== "phone_unverified") throw error;
+			navigation.navigate("VerifyCode", { phone: typed.phone, signUpId: error.signUpId });
+		},
 	});
 
 	return (
