@@ -1,4 +1,4 @@
-import { BUSY_STATUSES, STATUS_POLL_SECONDS, UNANSWERED_STATUSES } from "@roadside/rules";
+import { BUSY_STATUSES, UNANSWERED_STATUSES } from "@roadside/rules";
 import { useGetProfileQuery } from "../store/provider";
 import { useGetOpenRequestsQuery } from "../store/requests";
 import { useStatusPolling } from "./useLiveRequest";
@@ -11,14 +11,7 @@ import { useStatusPolling } from "./useLiveRequest";
 export const useDuty = () => {
 	const profileQuery = useGetProfileQuery();
 	const profile = profileQuery.data;
-	const approved = profile?.status === "approved";
-	const listed = approved && profile.available;
-	// No notification tells of the operator's decision, so it is asked for until it comes.
-	useGetProfileQuery(undefined, {
-		skip: approved,
-		pollingInterval: STATUS_POLL_SECONDS * 1000,
-		skipPollingIfUnfocused: true,
-	});
+	const listed = profile?.status === "approved" && profile.available;
 
 	const pollingInterval = useStatusPolling();
 	const requestsQuery = useGetOpenRequestsQuery(undefined, { pollingInterval });

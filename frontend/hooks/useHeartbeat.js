@@ -1,7 +1,8 @@
+import { STATUS_POLL_SECONDS } from "@roadside/rules";
 import { useEffect, useSyncExternalStore } from "react";
 import { useDispatch } from "react-redux";
 import { keepBeating, readPulse, stopHeartbeat, watchPulse } from "../services/heartbeat";
-import { reloadDashboard } from "../store/provider";
+import { reloadDashboard, useGetProfileQuery } from "../store/provider";
 import { onSessionEnd } from "../store/session";
 import { useDuty } from "./useDuty";
 import { useOffline } from "./useOffline";
@@ -22,6 +23,13 @@ export const useHeartbeat = () => {
 		if (onDuty) return keepBeating();
 		if (onDuty === false) stopHeartbeat();
 	}, [onDuty, offline]);
+
+	// No notification tells of an operator's decision, and only a listed provider's beats do.
+	useGetProfileQuery(undefined, {
+		skip: profile?.hiddenBecause === null && !pulse.trouble,
+		pollingInterval: STATUS_POLL_SECONDS * 1000,
+		skipPollingIfUnfocused: true,
+	});
 
 	// An answer that disagrees with the screens has them fetched again, once for that answer.
 	const outdated =
