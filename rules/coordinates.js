@@ -1,3 +1,4 @@
+import * as pluscodes from "pluscodes";
 import { plainNumerals } from "./typing.js";
 
 const MAX_LENGTH = 2000;
@@ -17,6 +18,9 @@ const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 const ANGLE = new RegExp(
 	String.raw`^([NSEW+-]?) ?(${NUMBER})(?:(?: ?° ?| )(${NUMBER})(?:(?: ?' ?| )(${NUMBER}) ?"?| ?')?| ?°)? ?([NSEW]?)$`,
 );
+
+// Full codes only: a short one needs its town, and a padded one names a whole district.
+const PLUS_CODE = /\b[2-9CFGHJMPQRVWX]{8}\+[2-9CFGHJMPQRVWX]{2,7}\b/;
 
 const toNumber = text => Number(text.replace(",", "."));
 
@@ -38,6 +42,12 @@ const readAngle = text => {
 
 const toPoint = (lat, lng) =>
 	Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat: lat + 0, lng: lng + 0 } : null;
+
+const readPlusCode = code => {
+	// Node gives this CommonJS library's exports only as `default`, and Metro only by name.
+	const { latitude, longitude } = (pluscodes.default ?? pluscodes).decode(code);
+	return toPoint(latitude, longitude);
+};
 
 const readPair = halves => {
 	const [first, second] = halves.map(readAngle);
@@ -61,7 +71,8 @@ const readTyped = text => {
 
 /**
  * `{ lat, lng }` from what people type or paste: decimal degrees with points or commas,
- * degrees with minutes and seconds, or a `geo:` or map link. Null when it cannot be sure.
+ * degrees with minutes and seconds, a `geo:` or map link, or text with a full plus code in it.
+ * Null when it cannot be sure.
  */
 export const parseCoordinates = typed => {
 	if (typed.length > MAX_LENGTH) return null;
@@ -71,6 +82,8 @@ export const parseCoordinates = typed => {
 		.replace(/\s+/g, " ");
 	const link = LINK_PATTERNS.map(pattern => pattern.exec(text)).find(Boolean);
 	if (link) return toPoint(Number(link[1]), Number(link[2]));
+	const [plusCode] = PLUS_CODE.exec(text) ?? [];
+	if (plusCode) return readPlusCode(plusCode);
 	return readTyped(text.replace(/[()[\]]/g, "").trim());
 };
 

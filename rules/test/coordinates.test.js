@@ -36,6 +36,17 @@ test("one spot, however it is written", () => {
 	}
 });
 
+test("a full plus code is read, alone or in an address", () => {
+	for (const text of [
+		"8FWFG3C5+J2",
+		" 8fwfg3c5+j2 ",
+		"8FWFG3C5+J2G",
+		"3 km NE of Tübingen, Baden-Wurttemberg (8FWFG3C5+J2)",
+	]) {
+		assertReads(text, { lat: 48.52156, lng: 9.05756 });
+	}
+});
+
 test("south and west are negative, and zero is a coordinate", () => {
 	for (const text of [
 		"-0.5, -70.25",
@@ -60,6 +71,9 @@ test("what is doubtful or impossible is refused", () => {
 		"48N 18N",
 		"48°61'N 18°E",
 		"1 2 3",
+		"G3C5+J2 Tübingen",
+		"8FWF0000+",
+		"XXWFG3C5+J2",
 		"geo:0,0?q=garage",
 		"1 ".repeat(5000),
 	]) {
