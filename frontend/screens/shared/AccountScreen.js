@@ -1,6 +1,8 @@
+import { BUSY_STATUSES } from "@roadside/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
+	Banner,
 	Button,
 	Card,
 	Chip,
@@ -12,6 +14,7 @@ import {
 } from "../../components";
 import { useSession } from "../../hooks/useSession";
 import { useGetMeQuery } from "../../store/me";
+import { useGetOpenRequestsQuery } from "../../store/requests";
 import { space } from "../../theme";
 import { RememberedCard } from "./account/RememberedCard";
 
@@ -20,6 +23,8 @@ export const AccountScreen = () => {
 	const { user, signOut } = useSession();
 	const [asking, setAsking] = useState(false);
 	const me = useGetMeQuery();
+	const open = useGetOpenRequestsQuery(undefined, { skip: user.role !== "provider" });
+	const job = open.data?.find(({ status }) => BUSY_STATUSES.includes(status));
 
 	return (
 		<Screen
@@ -54,7 +59,16 @@ export const AccountScreen = () => {
 				confirmTitle={t("account.signOut.action")}
 				onConfirm={signOut}
 				onCancel={() => setAsking(false)}
-			/>
+			>
+				{job && (
+					<Banner
+						icon="warning"
+						tone="amber"
+						title={t("account.signOut.job")}
+						message={t("account.signOut.jobHint", { name: job.customer.firstName })}
+					/>
+				)}
+			</ConfirmDialog>
 		</Screen>
 	);
 };
