@@ -13,7 +13,7 @@ export const Form = ({ send, children }) => {
 		mutate(Object.fromEntries(new FormData(event.currentTarget)));
 	};
 	return (
-		<form className={styles.form} onSubmit={submit}>
+		<form noValidate className={styles.form} onSubmit={submit}>
 			{error && !error.fields && <Banner>{error.message}</Banner>}
 			{children({ errors: error?.fields ?? {}, sending: isPending })}
 		</form>
