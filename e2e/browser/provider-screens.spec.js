@@ -170,6 +170,48 @@ test("a suspended provider is told why, and keeps the wallet", async ({
 	await expectFit(page, "suspended");
 });
 
+for (const [state, listed, words] of [
+	["unavailable", false, "You are unavailable"],
+	["available with no location", true, /location/i],
+]) {
+	test(`a suspension reaches a provider who is ${state}`, async ({ page, scenes }) => {
+		const provider = await scenes.provider(undefined, { available: listed });
+		const operator = await scenes.operator();
+		await page.clock.install();
+		await page.context().grantPermissions([]);
+		await openApp(page, provider);
+		await expect(text(page, words).first()).toBeVisible();
+		const reason = "Your insurance has lapsed.";
+		await operator.post(`/operator/providers/${provider.id}/suspend`, { reason });
+		await page.clock.fastForward("00:16");
+		await expect(text(page, reason)).toBeVisible();
+	});
+}
+
+test("signing out with a job in hand warns of it", async ({ page, scenes }) => {
+	await openWithRequest(page, scenes, "accepted");
+	await expect(heading(page, "Active job")).toBeVisible();
+	await button(page, "Back").click();
+	await button(page, "Account").click();
+	await button(page, "Sign out").click();
+	await expect(text(page, "You have a job in hand")).toBeVisible();
+	await expectFit(page, "sign-out");
+});
+
+test("the map closes in as the provider nears the pin", async ({ page, scenes }) => {
+	await page.clock.install();
+	const { provider, request } = await openWithRequest(page, scenes, "accepted");
+	const ring = name => page.locator(".leaflet-marker-icon").getByText(name);
+	await expect(ring(/^\d+ km$/).first()).toBeVisible();
+
+	const near = travelFrom(request.incident, 240, 450);
+	await page.context().setGeolocation({ latitude: near.lat, longitude: near.lng });
+	await provider.post("/provider/position", near);
+	await page.clock.fastForward("00:16");
+	await expect(ring("250 m")).toBeVisible();
+	await expectFit(page, "job-near");
+});
+
 test("a request is read and accepted, and its job survives a reload", async ({
 	page,
 	scenes,

@@ -18,5 +18,5 @@ export const RequestMap = ({ request: { incident, provider }, label }) => {
 };
 
 const styles = StyleSheet.create({
-	map: { height: 170, borderRadius: radius.input },
+	map: { height: 200, borderRadius: radius.input },
 });

@@ -1,3 +1,4 @@
+import { bearingBetween } from "@roadside/rules";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { font, themedStyles, useTheme } from "../../../theme";
@@ -11,9 +12,10 @@ import { rangeNames, rangesWithin } from "./ranges";
 import { useLeaflet } from "./useLeaflet";
 
 const NONE = [];
-// With no streets to show, a closer view would be blank.
-const LEAST_SPAN_M = { tiles: 800, drawn: 9000 };
+// With no streets to show, a closer view would be blank, unless there is an approach to watch.
+const LEAST_SPAN_M = { tiles: 800, drawn: 9000, approach: 400 };
 const MARGIN = { side: 44, top: 52, bottom: 32 };
+const CREDIT_HEIGHT = 20;
 const DATE_LINE_IN_SIGHT = 150;
 
 const uncovered = (view, top, bottom) => ({
@@ -26,16 +28,18 @@ const uncovered = (view, top, bottom) => ({
 export const LeafletMap = ({ markers = NONE, land, towns, tiles, onView, ...props }) => {
 	const { pin, rough, ringM, accuracyM, inset, still, label, onMovePin, onPressMarker } =
 		props;
+	const approach = still && markers.length > 0;
 	const { t } = useTranslation();
 	const { colors, tones } = useTheme();
 	const styles = useStyles();
 	const { attach, map, sized, view } = useLeaflet(still);
 	const { top = 0, bottom = 0 } = inset ?? {};
+	const backdrop = tiles ? "tiles" : "drawn";
 
 	const { place } = useCamera({
 		...props,
 		markers,
-		leastSpanM: LEAST_SPAN_M[tiles ? "tiles" : "drawn"],
+		leastSpanM: LEAST_SPAN_M[approach ? "approach" : backdrop],
 		ready: sized,
 		show: ({ lat, lng, latSpan, lngSpan }) =>
 			map.fitBounds(
@@ -58,9 +62,11 @@ export const LeafletMap = ({ markers = NONE, land, towns, tiles, onView, ...prop
 		if (view) onView?.({ ...view, lng: unwrap(view.lng, 0) });
 	}, [view, onView]);
 
-	const ranges = view && !tiles ? rangesWithin(ringM, view.radiusM) : NONE;
+	const reachM = approach ? Infinity : ringM;
+	const ranges = view && !tiles ? rangesWithin(reachM, view.radiusM) : NONE;
+	const bearing = approach ? bearingBetween(pin, markers[0]) : 0;
 	const names = [
-		...rangeNames(pin, ringM ? [ringM, ...ranges] : NONE),
+		...rangeNames(pin, ringM ? [ringM, ...ranges] : ranges, bearing),
 		...(towns ?? NONE),
 	];
 	const shown =
@@ -70,7 +76,7 @@ export const LeafletMap = ({ markers = NONE, land, towns, tiles, onView, ...prop
 			markers,
 			names,
 			pixelsPerDegree: view.pixelsPerDegree,
-			sight: uncovered(view, top, bottom),
+			sight: uncovered(view, top, bottom + CREDIT_HEIGHT),
 		});
 	// Whole steps, so that the land is not drawn afresh for every pan.
 	const near = view && {

@@ -1,7 +1,7 @@
 import { travelFrom } from "@roadside/rules";
 import { formatDistance } from "../../../locales/format";
 
-const STEPS_M = [500, 1000, 2000, 5000, 10_000, 25_000];
+const STEPS_M = [250, 500, 1000, 2000, 5000, 10_000, 25_000];
 const RINGS_IN_VIEW = 3;
 
 /** Radii for faint rings inside `ringM`, which give a map with no streets its scale. */
@@ -14,10 +14,10 @@ export const rangesWithin = (ringM, viewRadiusM) => {
 	).filter(metres => metres < ringM);
 };
 
-/** The label of each ring, to lie on it north of the pin. */
-export const rangeNames = (pin, radii) =>
+/** The label of each ring, to lie on it at `bearing` from the pin. */
+export const rangeNames = (pin, radii, bearing) =>
 	radii.map(metres => ({
-		...travelFrom(pin, 0, metres),
+		...travelFrom(pin, bearing, metres),
 		name: formatDistance(metres).replace(/\D0 /, " "),
 		range: true,
 	}));
