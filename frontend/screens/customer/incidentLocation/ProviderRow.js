@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
 	words: { flex: 1 },
 	line: { columnGap: space.small, alignItems: "baseline" },
 	details: { columnGap: space.small },
-	name: { flexGrow: 1, flexShrink: 1 },
+	name: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 	kind: { flexShrink: 1 },
 	chips: { marginTop: 6 },
 });
