@@ -20,13 +20,17 @@ const openPayment = async (page, scenes) => {
 };
 
 test("with a remembered card, Home to paid takes 5 taps", async ({ page, scenes }) => {
-	const { customer } = await openPayment(page, scenes);
+	const { customer, provider } = await openPayment(page, scenes);
 	await expectAccessible(page, "payment");
 	await page.getByRole("checkbox", { name: /Remember my card/ }).click();
 	await payButton(page).click();
 	await checkoutButton(page, "Approve").click();
 	await expect(step(page, "Paid")).toBeVisible();
 	await button(page, "Back").click();
+	const [first] = (await customer.get("/requests")).items;
+	await provider.post(`/requests/${first.id}/refuse`);
+	await expect(button(page, "Choose another provider")).toBeVisible();
+	await scenes.until(customer, first, "refunded");
 
 	await page.evaluate(() => {
 		window.taps = 0;
@@ -40,7 +44,7 @@ test("with a remembered card, Home to paid takes 5 taps", async ({ page, scenes 
 	expect(await page.evaluate(() => window.taps)).toBe(5);
 	expect((await customer.get("/requests")).items).toMatchObject([
 		{ status: "paid" },
-		{ status: "paid" },
+		{ status: "refunded" },
 	]);
 });
 
