@@ -5,6 +5,7 @@ import { settings } from "./config/settings.js";
 import { sendError, unknownPath } from "./middleware/errors.js";
 import { apiHeaders } from "./middleware/headers.js";
 import { logCalls } from "./middleware/logCalls.js";
+import { sendJson } from "./middleware/sendJson.js";
 import { apiRoutes } from "./routes/index.js";
 import { pageRouter } from "./routes/pages.js";
 import { buildRouter } from "./routes/wiring.js";
@@ -14,6 +15,7 @@ export const createApp = mount => {
 	const app = express();
 	app.disable("x-powered-by");
 	app.disable("etag");
+	app.response.json = sendJson;
 	app.set("trust proxy", settings.TRUST_PROXY ?? false);
 
 	if (logger.isLevelEnabled("info")) app.use(logCalls);

@@ -7,16 +7,16 @@ const COMPRESS_FROM = 1024;
 const GZIP = { level: 1, chunkSize: 4000 };
 
 /**
- * Ends the answer with `value` as JSON, gzipped if the caller accepts that. A string is taken
- * to be JSON already. Every answer is a page at most, and compressing one on the spot costs far
- * less than a stream and a thread do.
+ * Our `res.json`, which gzips if the caller accepts that. A string is taken to be JSON
+ * already. Every answer is a page at most, and compressing one on the spot costs far less
+ * than a stream and a thread do.
  */
-export const sendJson = (req, res, value) => {
+export function sendJson(value) {
 	const text = typeof value === "string" ? value : JSON.stringify(value);
-	res.setHeader("Content-Type", "application/json; charset=utf-8");
-	if (text === undefined || text.length < COMPRESS_FROM) return res.end(text);
+	this.setHeader("Content-Type", "application/json; charset=utf-8");
+	if (text === undefined || text.length < COMPRESS_FROM) return this.end(text);
 
-	res.vary("Accept-Encoding");
-	if (!req.acceptsEncodings("gzip")) return res.end(text);
-	return res.setHeader("Content-Encoding", "gzip").end(gzipSync(text, GZIP));
-};
+	this.vary("Accept-Encoding");
+	if (!this.req.acceptsEncodings("gzip")) return this.end(text);
+	return this.setHeader("Content-Encoding", "gzip").end(gzipSync(text, GZIP));
+}

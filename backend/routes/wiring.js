@@ -2,7 +2,6 @@ import { Router } from "express";
 import { idField } from "#rules";
 import { allowRoles, limitRate } from "../middleware/access.js";
 import { jsonBody, rawBody } from "../middleware/bodies.js";
-import { sendJson } from "../middleware/sendJson.js";
 import { checkPathId, validate } from "../middleware/validate.js";
 
 export const PUBLIC = [];
@@ -36,7 +35,7 @@ const respond =
 		res.status(status);
 		const answer = await controller(req, res);
 		if (status === 204) res.end();
-		else if (!res.headersSent) sendJson(req, res, answer);
+		else if (!res.headersSent) res.json(answer);
 	};
 
 export const buildRouter = routes => {
