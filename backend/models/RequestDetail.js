@@ -1,4 +1,4 @@
-import { OPEN_STATUSES } from "#rules";
+import { BUSY_STATUSES, OPEN_STATUSES, UNANSWERED_STATUSES } from "#rules";
 import { sql, sqlOne } from "../config/database.js";
 import { statusIn } from "./ServiceRequest.js";
 import { NEWEST, PAGE_READ } from "./paging.js";
@@ -36,6 +36,16 @@ const VISIBLE_TO = {
 	provider: "provider_id = $1 AND paid_at IS NOT NULL",
 };
 
+const providersWith = statuses =>
+	`SELECT id FROM service_requests WHERE provider_id = $1 AND ${statusIn(statuses)}`;
+
+// A provider's history can be long, so theirs are found through the two partial indexes.
+const OPEN_TO = {
+	customer: statusIn(OPEN_STATUSES),
+	provider: `id = ANY (ARRAY(
+		${providersWith(UNANSWERED_STATUSES)} UNION ALL ${providersWith(BUSY_STATUSES)}))`,
+};
+
 const RECENT_HOURS = 6;
 
 // The last request paid for, while its ending leaves the customer something to do.
@@ -49,11 +59,10 @@ const looseEnd = visible => `
 
 export const listDetails = (user, { open, current, incidentId, cursor = NEWEST }) => {
 	const conditions = [VISIBLE_TO[user.role], "serial < $2"];
-	if (open !== undefined)
-		conditions.push(`${open ? "" : "NOT"} ${statusIn(OPEN_STATUSES)}`);
+	if (open !== undefined) conditions.push(`${open ? "" : "NOT"} (${OPEN_TO[user.role]})`);
 	if (current) {
 		const ended = looseEnd(VISIBLE_TO[user.role]);
-		conditions.push(`(${statusIn(OPEN_STATUSES)} OR id IN (${ended}))`);
+		conditions.push(`(${OPEN_TO[user.role]} OR id IN (${ended}))`);
 	}
 	if (incidentId) conditions.push("incident_id = $3");
 	return sql(
