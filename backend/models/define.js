@@ -1,14 +1,12 @@
 import { DataTypes, Model } from "sequelize";
 
-export const { BIGINT, BOOLEAN, DATE, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
+export const { BOOLEAN, DATE, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
 
 export const uuidKey = () => ({
 	type: UUID,
 	primaryKey: true,
 	defaultValue: DataTypes.UUIDV4,
 });
-
-export const serialKey = () => ({ type: BIGINT, primaryKey: true, autoIncrement: true });
 
 const unbound = [];
 
