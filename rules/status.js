@@ -47,3 +47,7 @@ export const unservedCause = request =>
 /** An answer given at the deadline itself is already too late. */
 export const isAnswerOverdue = ({ status, answerBy }, now) =>
 	UNANSWERED.includes(status) && new Date(now) >= new Date(answerBy);
+
+/** Whether the provider could still answer when the server read this request. */
+export const awaitsAnswer = request =>
+	UNANSWERED.includes(request.status) && !isAnswerOverdue(request, request.serverTime);

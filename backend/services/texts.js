@@ -1,4 +1,4 @@
-import { UNANSWERED_STATUSES, formatCoordinates, isAnswerOverdue } from "#rules";
+import { awaitsAnswer, formatCoordinates } from "#rules";
 import { fitSms } from "../gateways/sms.js";
 
 const PROBLEMS = {
@@ -25,9 +25,8 @@ const withoutAccents = text =>
 // Wordings from the fullest down. The last loses only its end if even that is too long.
 const WORDINGS = {
 	new_request: request => {
-		const { status, incident, serverTime } = request;
-		if (!UNANSWERED_STATUSES.includes(status) || isAnswerOverdue(request, serverTime))
-			return [];
+		if (!awaitsAnswer(request)) return [];
+		const { incident } = request;
 		const lead = `Roadside request: ${PROBLEMS[incident.problemType]} at ${formatCoordinates(incident)}`;
 		return [incident.address, withoutAccents(incident.address)].flatMap(address => [
 			`${lead}, ${address}. Answer in the app.`,

@@ -1,4 +1,4 @@
-import { isAnswerOverdue, UNANSWERED_STATUSES } from "@roadside/rules";
+import { awaitsAnswer } from "@roadside/rules";
 import { i18n } from "../locales";
 import {
 	formatDistance,
@@ -6,10 +6,6 @@ import {
 	formatMoney,
 	formatRefusalReason,
 } from "../locales/format";
-
-export const awaitsAnswer = request =>
-	UNANSWERED_STATUSES.includes(request.status) &&
-	!isAnswerOverdue(request, request.serverTime);
 
 // A notification that is caught up late must not say what has stopped being true.
 const OVERTAKEN = {

@@ -1,8 +1,9 @@
+import { awaitsAnswer } from "@roadside/rules";
 import { nanoid } from "@reduxjs/toolkit";
 import { API_URL } from "./buildConfig";
 import { readCredentials } from "./credentials";
 import { callApi } from "./http";
-import { awaitsAnswer, describeNews } from "./news";
+import { describeNews } from "./news";
 import { createInbox } from "./push/inbox";
 import { listen } from "./push/listen";
 import { createSocketChannel } from "./push/socketChannel";
