@@ -15,6 +15,13 @@ test.use(DESKTOP);
 const savedToken = page =>
 	page.evaluate(() => JSON.parse(localStorage.getItem("roadside.office"))?.token);
 
+const endSession = async (page, request) =>
+	request.post("/auth/sign-out", {
+		headers: { Authorization: `Bearer ${await savedToken(page)}` },
+	});
+
+const isQueue = ({ pathname }) => pathname === "/operator/cases";
+
 test("only an operator gets in, and lands where the link led", async ({
 	page,
 	scenes,
@@ -61,13 +68,14 @@ test("signing out ends the token, in every tab", async ({ page, context, request
 		.toBe(401);
 });
 
-test("a session that the server has ended leads back to sign-in", async ({
+test("a session that ended while the office was closed leads to sign-in", async ({
 	page,
 	request,
 }) => {
 	await openOffice(page);
-	const headers = { Authorization: `Bearer ${await savedToken(page)}` };
-	await request.post("/auth/sign-out", { headers });
+	// With the office open, a call still under way could be the one to learn of the ending.
+	await page.goto("/health");
+	await endSession(page, request);
 	await page.goto("/office/requests");
 
 	await expect(text(page, "Your session has ended")).toBeVisible();
@@ -75,8 +83,22 @@ test("a session that the server has ended leads back to sign-in", async ({
 	await expect(heading(page, "Requests")).toBeVisible();
 });
 
+test("a session that ends under an open page leads to sign-in", async ({
+	page,
+	request,
+}) => {
+	const held = new Promise(resolve => page.route(isQueue, resolve, { times: 1 }));
+	await openOffice(page);
+	const call = await held;
+	await endSession(page, request);
+	await call.continue();
+
+	await expect(text(page, "Your session has ended")).toBeVisible();
+	await submitSignIn(page, OPERATOR);
+	await expect(heading(page, "Cases")).toBeVisible();
+});
+
 test("a list shows that it loads, fails and is empty", async ({ page }) => {
-	const isQueue = ({ pathname }) => pathname === "/operator/cases";
 	const held = new Promise(resolve => page.route(isQueue, resolve));
 	await openOffice(page);
 	await expect(page.getByRole("progressbar")).toBeVisible();
