@@ -1,5 +1,6 @@
 import { sql, sqlOne } from "../config/database.js";
 import { DATE, TEXT, UUID, defineModel, uuidKey } from "./define.js";
+import { together } from "./together.js";
 
 export const Session = defineModel("sessions", {
 	id: uuidKey(),
@@ -28,3 +29,5 @@ export const areSessionsLive = async ids => {
 	const live = new Set(rows.map(row => row.id));
 	return ids.map(id => live.has(id));
 };
+
+export const isSessionLive = together(areSessionsLive);

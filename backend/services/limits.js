@@ -1,8 +1,8 @@
 import ipaddr from "ipaddr.js";
-import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
-import { runQuery } from "../config/database.js";
+import { RateLimiterRes } from "rate-limiter-flexible";
 import { settings } from "../config/settings.js";
 import { ApiError } from "../errors.js";
+import { RateLimit } from "../models/RateLimit.js";
 
 // [calls, seconds], counted in the database across all nodes. An address gets far more than
 // a person needs, since a carrier puts many phones behind one. A phone number gets more than
@@ -25,17 +25,9 @@ const limiters = new Map();
 
 const limiterOf = name => {
 	if (!limiters.has(name)) {
-		const [calls, duration] = LIMITS[name];
-		const limiter = new RateLimiterPostgres({
-			storeClient: { query: runQuery },
-			storeType: "pool",
-			tableName: "rate_limits",
-			tableCreated: true,
-			keyPrefix: name,
-			points: Math.ceil(calls * settings.RATE_LIMIT_SCALE),
-			duration,
-		});
-		limiters.set(name, limiter);
+		const [calls, seconds] = LIMITS[name];
+		const allowed = Math.ceil(calls * settings.RATE_LIMIT_SCALE);
+		limiters.set(name, new RateLimit(name, allowed, seconds));
 	}
 	return limiters.get(name);
 };

@@ -8,7 +8,7 @@ const CURSOR = /^(\d(?:\.\d+)?(?:e-\d+)?)_([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{
 
 // The last row's place in the order, not a count of rows, so that those who come, go or move
 // between two pages shift nobody else.
-const toCursor = ({ chord, id }) => `${chord}_${id}`;
+const toCursor = ({ chord, members }) => `${chord}_${JSON.parse(`{${members}}`).id}`;
 
 const readCursor = cursor => {
 	const [, chord, id] = CURSOR.exec(cursor) ?? [];

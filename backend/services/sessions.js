@@ -1,11 +1,16 @@
 import { createSecretKey } from "node:crypto";
-import DataLoader from "dataloader";
 import jwt from "jsonwebtoken";
+import { LRUCache } from "lru-cache";
 import { afterCommit, inTransaction } from "../config/database.js";
 import { settings } from "../config/settings.js";
 import { unauthorised } from "../errors.js";
 import { disconnectSessions, localSessionIds } from "../gateways/sockets.js";
-import { Session, areSessionsLive, insertSession } from "../models/Session.js";
+import {
+	Session,
+	areSessionsLive,
+	insertSession,
+	isSessionLive,
+} from "../models/Session.js";
 import { User, readOwnUser } from "../models/User.js";
 
 // A driver may not open the app for a year, and must not meet a sign-in form at the roadside.
@@ -22,24 +27,22 @@ export const startSession = async user => {
 	return { token, user: await readOwnUser(user.id) };
 };
 
-const readClaims = token => {
-	try {
-		return jwt.verify(token, signingKey(), { algorithms: ["HS256"] });
-	} catch {
-		throw unauthorised();
-	}
-};
-
-// Calls that arrive together share one query. Nothing is remembered between them.
-const liveness = new DataLoader(areSessionsLive, {
-	cache: false,
-	batchScheduleFn: setImmediate,
+// A token holds no expiry, so what its signature proved once stays true.
+const claimsOf = new LRUCache({
+	max: 20_000,
+	memoMethod: token => {
+		try {
+			return jwt.verify(token, signingKey(), { algorithms: ["HS256"] });
+		} catch {
+			throw unauthorised();
+		}
+	},
 });
 
 /** The caller behind a token. The database is asked each time, so an ending bites at once. */
 export const authenticate = async token => {
-	const { sub, role, sid } = readClaims(token);
-	if (!(await liveness.load(sid))) throw unauthorised();
+	const { sub, role, sid } = claimsOf.memo(token);
+	if (!(await isSessionLive(sid))) throw unauthorised();
 	return { id: sub, role, sessionId: sid };
 };
 
