@@ -10,11 +10,13 @@ const scope = new AsyncLocalStorage();
 const current = key => scope.getStore()?.get(key);
 Sequelize.useCLS({ get: current, run: work => work(), bind: work => work });
 
+// In pipeline mode a query is sent without waiting for the answer to the one before.
+//
 // Sequelize listens for errors only a tick after it has connected. A database that stops at
 // that moment would end the process; the connection's first query reports the failure.
 class HeardClient extends pg.Client {
 	constructor(config) {
-		super(config);
+		super({ ...config, pipeline: true });
 		this.on("error", () => {});
 	}
 }
@@ -85,16 +87,39 @@ export const sql = async (text, values) => {
 /** The first row of `sql`, or null. */
 export const sqlOne = async (text, values) => (await sql(text, values))[0] ?? null;
 
+export const isInTransaction = () => Boolean(current("transaction"));
+
+/**
+ * Takes a query that the current transaction has sent, and lets the next follow without
+ * waiting for its answer. If it fails, the transaction does, with its error.
+ */
+export const goOnFrom = query => {
+	query.catch(() => {});
+	current("pending").unanswered.push(query);
+};
+
+// Should it fail alone, the queries behind it must not go on to commit one by one.
+const begin = connection =>
+	connection.query("BEGIN").catch(error => {
+		connection.connection.stream.destroy();
+		throw error;
+	});
+
 const transact = async (connection, pending, work) => {
-	await connection.query("BEGIN");
-	const result = await work();
-	for (const [write, items] of pending.batches) {
-		pending.batches.delete(write);
-		await write(items);
+	goOnFrom(begin(connection));
+	try {
+		const result = await work();
+		for (const [write, items] of pending.batches) {
+			pending.batches.delete(write);
+			await write(items);
+		}
+		const { command } = await connection.query("COMMIT");
+		if (command !== "COMMIT")
+			throw new Error("A query failed, so nothing was committed.");
+		return result;
+	} finally {
+		await Promise.all(pending.unanswered);
 	}
-	const { command } = await connection.query("COMMIT");
-	if (command !== "COMMIT") throw new Error("A query failed, so nothing was committed.");
-	return result;
 };
 
 /**
@@ -102,9 +127,9 @@ const transact = async (connection, pending, work) => {
  * as much as a whole move, and runs its afterCommit hooks even when the commit fails.
  */
 export const inTransaction = async work => {
-	if (current("transaction")) return work();
+	if (isInTransaction()) return work();
 
-	const pending = { batches: new Map(), effects: [] };
+	const pending = { batches: new Map(), effects: [], unanswered: [] };
 	const result = await withConnection(connection => {
 		const transaction = Object.assign(new Transaction(sequelize), { connection });
 		const store = new Map(Object.entries({ transaction, pending }));

@@ -12,6 +12,7 @@ CREATE TABLE provider_profiles (
 	available boolean NOT NULL DEFAULT false,
 	-- Holds an accepted or arrived job. A trigger on service_requests keeps it.
 	busy boolean NOT NULL DEFAULT false,
+	listed boolean GENERATED ALWAYS AS (status = 'approved' AND available AND NOT busy) STORED,
 	rating_sum integer NOT NULL DEFAULT 0,
 	rating_count integer NOT NULL DEFAULT 0,
 	rating_avg float8 GENERATED ALWAYS AS (round(rating_sum::numeric / nullif(rating_count, 0), 2)) STORED,
@@ -30,8 +31,8 @@ CREATE TABLE price_items (
 -- What search needs to know of a provider, apart from where they are. `summary` is the part of
 -- their row in the list that every search shows alike, as JSON without the braces.
 CREATE VIEW provider_offers AS
-SELECT user_id AS provider_id, status = 'approved' AND available AND NOT busy AS listed,
-	vehicle_types, prices, trim(row_to_json(shown)::text, '{}') AS summary
+SELECT user_id AS provider_id, listed, vehicle_types, prices,
+	trim(row_to_json(shown)::text, '{}') AS summary
 FROM provider_profiles,
 	LATERAL (
 		SELECT jsonb_object_agg(problem_type, amount) AS prices, min(currency) AS currency
@@ -71,7 +72,18 @@ BEGIN
 		vehicle_types = excluded.vehicle_types, prices = excluded.prices, summary = excluded.summary;
 	RETURN NULL;
 END $$;
-CREATE TRIGGER copy_provider_offer AFTER INSERT OR UPDATE ON provider_profiles
+CREATE TRIGGER copy_provider_offer
+	AFTER INSERT OR UPDATE OF business_name, kind, vehicle_types, rating_sum, rating_count
+	ON provider_profiles
 	FOR EACH ROW EXECUTE FUNCTION copy_provider_offer('user_id');
 CREATE TRIGGER copy_provider_offer AFTER INSERT OR UPDATE OR DELETE ON price_items
 	FOR EACH ROW EXECUTE FUNCTION copy_provider_offer('provider_id');
+
+-- This changes twice in every job, and needs none of the rest worked out again.
+CREATE FUNCTION copy_provider_listed() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+	UPDATE provider_positions SET listed = NEW.listed WHERE provider_id = NEW.user_id;
+	RETURN NULL;
+END $$;
+CREATE TRIGGER copy_provider_listed AFTER UPDATE ON provider_profiles FOR EACH ROW
+	WHEN (OLD.listed <> NEW.listed) EXECUTE FUNCTION copy_provider_listed();

@@ -88,7 +88,10 @@ CREATE TABLE notifications (
 	request_id uuid NOT NULL REFERENCES service_requests,
 	sent_at timestamptz NOT NULL DEFAULT now(),
 	read_at timestamptz,
+	-- When to text it, if it is still unread. Null once a job has taken that over.
+	text_due_at timestamptz,
 	texted_at timestamptz
 );
 CREATE INDEX ON notifications (user_id, id);
 CREATE INDEX ON notifications (sent_at) WHERE read_at IS NULL;
+CREATE INDEX ON notifications (text_due_at) WHERE text_due_at IS NOT NULL AND read_at IS NULL;

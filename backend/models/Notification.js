@@ -12,11 +12,11 @@ export const insertNotifications = notifications =>
 	sql(
 		`WITH new AS (
 			SELECT * FROM ROWS FROM (
-				json_to_recordset($1) AS ("userId" uuid, kind text, "requestId" uuid)
+				json_to_recordset($1) AS ("userId" uuid, kind text, "requestId" uuid, "textAfter" float8)
 			) WITH ORDINALITY
 		)
-		INSERT INTO notifications (user_id, kind, request_id)
-		SELECT "userId", kind, "requestId" FROM new
+		INSERT INTO notifications (user_id, kind, request_id, text_due_at)
+		SELECT "userId", kind, "requestId", now() + make_interval(secs => "textAfter") FROM new
 		WHERE (
 			SELECT count(pg_advisory_xact_lock(key))
 			FROM (SELECT DISTINCT uuid_hash_extended("userId", 0) AS key FROM new ORDER BY 1) keys
@@ -45,6 +45,18 @@ export const markRead = id =>
 		`UPDATE notifications SET read_at = coalesce(read_at, now()) WHERE id = $1 RETURNING ${SHOWN}`,
 		[id],
 	);
+
+/** The ids of unacknowledged notifications whose text has fallen due. Each is given once. */
+export const takeDueTexts = async () => {
+	const rows = await sql(
+		`UPDATE notifications SET text_due_at = NULL WHERE id IN (
+			SELECT id FROM notifications WHERE text_due_at <= now() AND read_at IS NULL
+			FOR NO KEY UPDATE SKIP LOCKED)
+		RETURNING id`,
+		[],
+	);
+	return rows.map(row => row.id);
+};
 
 /** The notification with its user's phone and role, unless it has been acknowledged or texted. */
 export const findUnheard = id =>

@@ -91,9 +91,9 @@ export const findOffer = (providerId, need) =>
 /** Gives `{ available, onDuty }`, or null if there is no such profile. */
 export const savePosition = (providerId, position) =>
 	sqlOne(
-		`UPDATE provider_positions SET point = $2, lat = $3, lng = $4, seen_at = now()
+		`UPDATE provider_positions spot SET point = $2, lat = $3, lng = $4, seen_at = now()
 		FROM provider_profiles WHERE provider_id = $1 AND user_id = $1
-		RETURNING available, listed OR busy AS on_duty`,
+		RETURNING available, spot.listed OR busy AS on_duty`,
 		[providerId, toCube(position), position.lat, position.lng],
 	);
 

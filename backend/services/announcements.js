@@ -1,6 +1,5 @@
-import { afterCommit, batchAtCommit } from "../config/database.js";
+import { afterCommit, batchAtCommit, goOnFrom } from "../config/database.js";
 import { settings } from "../config/settings.js";
-import { QUEUES, enqueue } from "../gateways/jobs.js";
 import { emitToUser } from "../gateways/sockets.js";
 import { insertNotifications } from "../models/Notification.js";
 
@@ -17,18 +16,21 @@ const AUDIENCES = {
 	refunded: { told: ["customer"] },
 };
 
-const storeAtCommit = batchAtCommit(async notifications => {
-	const stored = await insertNotifications(notifications);
-	stored.forEach(({ userId, ...message }, index) => {
-		if (notifications[index].texted)
-			enqueue(QUEUES.text, message.id, settings.SMS_FALLBACK_SECONDS);
+const store = async notifications => {
+	for (const { userId, ...message } of await insertNotifications(notifications))
 		afterCommit(() => emitToUser(userId, "notification", message));
-	});
-});
+};
+
+const storeAtCommit = batchAtCommit(notifications => goOnFrom(store(notifications)));
 
 /** Stores a notification for the request's "customer" or "provider" with this transaction. */
 export const announce = (request, party, kind, texted = false) =>
-	storeAtCommit({ userId: request[`${party}Id`], requestId: request.id, kind, texted });
+	storeAtCommit({
+		userId: request[`${party}Id`],
+		requestId: request.id,
+		kind,
+		textAfter: texted ? settings.SMS_FALLBACK_SECONDS : null,
+	});
 
 /** A provider hears only of paid requests, and a customer only where money was taken. */
 export const announceMove = (request, actor) => {

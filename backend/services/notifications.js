@@ -1,6 +1,8 @@
+import { inTransaction } from "../config/database.js";
 import { logger } from "../config/logger.js";
 import { notFound } from "../errors.js";
 import { GatewayError } from "../gateways/GatewayError.js";
+import { QUEUES, enqueue } from "../gateways/jobs.js";
 import { sendSms } from "../gateways/sms.js";
 import { emitToLocalUsers } from "../gateways/sockets.js";
 import {
@@ -10,6 +12,7 @@ import {
 	listNotifications,
 	markRead,
 	markTexted,
+	takeDueTexts,
 } from "../models/Notification.js";
 import { readDetail } from "../models/RequestDetail.js";
 import { toPage } from "../models/paging.js";
@@ -36,6 +39,12 @@ export const acknowledge = async (user, id) => {
 		return markRead(id);
 	});
 };
+
+/** Most notifications are acknowledged in time, so only the rest are given a job. */
+export const queueDueTexts = () =>
+	inTransaction(async () => {
+		for (const id of await takeDueTexts()) enqueue(QUEUES.text, id);
+	});
 
 /** The job that texts what no device has acknowledged. Gives the seconds until a retry. */
 export const textIfUnheard = async id => {

@@ -4,11 +4,11 @@ import { test } from "node:test";
 import { eventually } from "../../e2e/support/processes.js";
 import { inTransaction, sql } from "../config/database.js";
 import { announce } from "../services/announcements.js";
-import { textIfUnheard } from "../services/notifications.js";
+import { queueDueTexts, textIfUnheard } from "../services/notifications.js";
 import { assertRefused, startTestServer } from "./support/server.js";
 import { listen } from "./support/sockets.js";
 
-// No text falls due by itself here: a test runs the job when it has set the scene.
+// No text falls due by itself here: a test makes it due when it has set the scene.
 const app = await startTestServer({ SMS_FALLBACK_SECONDS: "3600" });
 
 const inbox = async (person, query = "") =>
@@ -21,13 +21,25 @@ const paidRequest = async (profile, spot) => {
 	return { customer, provider, request, path: `/requests/${request.id}` };
 };
 
-const runTextJobs = async ({ id }) => {
-	const jobs = await sql(
-		`SELECT n.id FROM pgboss.job JOIN notifications n ON n.id::text = data ->> 'id'
-		WHERE name = 'text-notification' AND request_id = $1 ORDER BY n.id`,
+const textJobsOf = ({ id }) =>
+	sql(
+		`SELECT FROM pgboss.job JOIN notifications n ON n.id::text = data ->> 'id'
+		WHERE name = 'text-notification' AND request_id = $1`,
 		[id],
 	);
-	for (const job of jobs) await textIfUnheard(job.id);
+
+const queueTexts = ({ id }) =>
+	inTransaction(async () => {
+		await sql(
+			"UPDATE notifications SET text_due_at = text_due_at - interval '1 hour' WHERE request_id = $1",
+			[id],
+		);
+		await queueDueTexts();
+	});
+
+const runTextJobs = async request => {
+	await queueTexts(request);
+	await eventually("the texts' jobs", async () => !(await textJobsOf(request)).length);
 };
 
 test("every socket of the user hears, in order, and nobody else's", async () => {
@@ -149,6 +161,13 @@ test("an unheard request is texted once, with problem and place", async () => {
 	assert.deepEqual(repeats, []);
 });
 
+test("no text is queued before its time", async () => {
+	const { provider, request } = await paidRequest();
+	await queueDueTexts();
+	assert.deepEqual(await textJobsOf(request), []);
+	assert.deepEqual(await newsOf(provider), []);
+});
+
 test("nothing is texted once acknowledged, or once the request needs no answer", async () => {
 	const { customer, provider, request, path } = await paidRequest();
 	await provider.post(`${path}/accept`);
@@ -215,10 +234,7 @@ test("an expiry is texted by its own job, which outlasts a failing SMS server", 
 	app.sms.setFaults({ fail: true });
 	assert.ok((await textIfUnheard(expiry.id)) > 0, "it asks to run again");
 	app.sms.setFaults({});
-	await sql(
-		"UPDATE pgboss.job SET start_after = now() WHERE name = 'text-notification' AND data ->> 'id' = $1",
-		[expiry.id],
-	);
+	await sql("UPDATE notifications SET text_due_at = now() WHERE id = $1", [expiry.id]);
 	const [text] = await eventually(
 		"the text",
 		async () => (await newsOf(customer)).length && newsOf(customer),

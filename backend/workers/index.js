@@ -1,7 +1,11 @@
 import { QUEUES } from "../gateways/jobs.js";
 import { keepHouse } from "../services/housekeeping.js";
 import { enforceDeadline } from "../services/lifecycle.js";
-import { promptCatchUp, textIfUnheard } from "../services/notifications.js";
+import {
+	promptCatchUp,
+	queueDueTexts,
+	textIfUnheard,
+} from "../services/notifications.js";
 import { reconcilePayment } from "../services/payments.js";
 import { settleRefund } from "../services/refunds.js";
 import { disconnectEndedSessions } from "../services/sessions.js";
@@ -18,6 +22,7 @@ export const startWorkers = () => {
 		workQueue(QUEUES.payment, reconcilePayment, PAYMENT_JOBS_AT_ONCE),
 		workQueue(QUEUES.refund, settleRefund, PAYMENT_JOBS_AT_ONCE),
 		workQueue(QUEUES.text, textIfUnheard),
+		repeat("the search for due texts", 500, queueDueTexts),
 		repeat("the catch-up prompt", 3000, promptCatchUp),
 		repeat("the socket check", 15_000, disconnectEndedSessions),
 		repeat("housekeeping", 60_000, keepHouse),

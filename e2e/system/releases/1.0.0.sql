@@ -84,6 +84,13 @@ CREATE FUNCTION pgboss.delete_queue(queue_name text) RETURNS void
       EXECUTE format('DROP TABLE IF EXISTS pgboss.%I', table_name);
     END;
     $$;
+CREATE FUNCTION public.copy_provider_listed() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+BEGIN
+	UPDATE provider_positions SET listed = NEW.listed WHERE provider_id = NEW.user_id;
+	RETURN NULL;
+END $$;
 CREATE FUNCTION public.copy_provider_offer() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -324,6 +331,7 @@ CREATE TABLE public.notifications (
     request_id uuid NOT NULL,
     sent_at timestamp with time zone DEFAULT now() NOT NULL,
     read_at timestamp with time zone,
+    text_due_at timestamp with time zone,
     texted_at timestamp with time zone
 );
 ALTER TABLE public.notifications ALTER COLUMN id ADD GENERATED ALWAYS AS IDENTITY (
@@ -396,6 +404,7 @@ CREATE TABLE public.provider_profiles (
     status_reason text,
     available boolean DEFAULT false NOT NULL,
     busy boolean DEFAULT false NOT NULL,
+    listed boolean GENERATED ALWAYS AS (((status = 'approved'::text) AND available AND (NOT busy))) STORED,
     rating_sum integer DEFAULT 0 NOT NULL,
     rating_count integer DEFAULT 0 NOT NULL,
     rating_avg double precision GENERATED ALWAYS AS (round(((rating_sum)::numeric / (NULLIF(rating_count, 0))::numeric), 2)) STORED,
@@ -405,7 +414,7 @@ CREATE TABLE public.provider_profiles (
 );
 CREATE VIEW public.provider_offers AS
  SELECT provider_profiles.user_id AS provider_id,
-    ((provider_profiles.status = 'approved'::text) AND provider_profiles.available AND (NOT provider_profiles.busy)) AS listed,
+    provider_profiles.listed,
     provider_profiles.vehicle_types,
     priced.prices,
     TRIM(BOTH '{}'::text FROM (row_to_json(shown.*))::text) AS summary
@@ -592,48 +601,42 @@ ALTER TABLE ONLY public.socket_io_attachments ALTER COLUMN id SET DEFAULT nextva
 COPY pgboss.archive (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy, archived_on) FROM stdin;
 \.
 COPY pgboss.j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
-9238175b-27b6-429e-9964-b05b24b3c209	text-notification	0	{"id": "1"}	created	1000000000	0	0	f	2027-01-06 07:07:00.326091+00	\N	\N	\N	00:00:20	2027-01-06 07:06:40.326091+00	\N	2037-01-03 07:07:00.326091+00	\N	\N	standard
-937e504f-4fde-4f2d-8318-01d75a93939e	text-notification	0	{"id": "3"}	created	1000000000	0	0	f	2027-01-06 07:07:00.503618+00	\N	\N	\N	00:00:20	2027-01-06 07:06:40.503618+00	\N	2037-01-03 07:07:00.503618+00	\N	\N	standard
-9c30eba2-371b-49c7-8fb6-9cf22c89a09b	text-notification	0	{"id": "6"}	created	1000000000	0	0	f	2027-01-06 07:07:00.966378+00	\N	\N	\N	00:00:20	2027-01-06 07:06:40.966378+00	\N	2037-01-03 07:07:00.966378+00	\N	\N	standard
-6bf2f9b5-3be2-4d8d-8d5c-09e039006c9e	text-notification	0	{"id": "8"}	created	1000000000	0	0	f	2027-01-06 07:07:01.148963+00	\N	\N	\N	00:00:20	2027-01-06 07:06:41.148963+00	\N	2037-01-03 07:07:01.148963+00	\N	\N	standard
-4a7beffb-706a-4afc-9230-6464c8af82a4	text-notification	0	{"id": "10"}	created	1000000000	0	0	f	2027-01-06 07:07:01.561782+00	\N	\N	\N	00:00:20	2027-01-06 07:06:41.561782+00	\N	2037-01-03 07:07:01.561782+00	\N	\N	standard
-6c3e08f0-be75-4b88-877d-71200bfc6656	text-notification	0	{"id": "12"}	created	1000000000	0	0	f	2027-01-06 07:07:01.703577+00	\N	\N	\N	00:00:20	2027-01-06 07:06:41.703577+00	\N	2037-01-03 07:07:01.703577+00	\N	\N	standard
 \.
 COPY pgboss.j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
-5801a505-d510-48ee-8da8-aceb805fe9d8	reconcile-payment	0	{"id": "9fb2dd97fe4e28df342b1d458b5272"}	created	1000000000	0	0	f	2027-01-06 07:06:43.153998+00	\N	\N	\N	00:00:20	2027-01-06 07:06:40.153998+00	\N	2037-01-03 07:06:43.153998+00	\N	\N	standard
-58a740b5-9178-4b10-88aa-55e70751a6e6	reconcile-payment	0	{"id": "d6564144a0c7ae7c93c729199b805b"}	created	1000000000	0	0	f	2027-01-06 07:06:43.885771+00	\N	\N	\N	00:00:20	2027-01-06 07:06:40.885771+00	\N	2037-01-03 07:06:43.885771+00	\N	\N	standard
-d57de6a5-bae0-43ed-83d1-c74c9d50e219	reconcile-payment	0	{"id": "9bc174380898b0fe02e7101f801c66"}	created	1000000000	0	0	f	2027-01-06 07:06:44.451859+00	\N	\N	\N	00:00:20	2027-01-06 07:06:41.451859+00	\N	2037-01-03 07:06:44.451859+00	\N	\N	standard
+8b6ae95b-574a-4aa3-95d8-498bb862cddc	reconcile-payment	0	{"id": "1b74f9712f21b098ad165b0a88c2d0"}	created	1000000000	0	0	f	2027-01-06 09:06:55.880698+00	\N	\N	\N	00:00:20	2027-01-06 09:06:52.880698+00	\N	2037-01-03 09:06:55.880698+00	\N	\N	standard
+2f5dba46-b0cd-45b7-bd31-04388456edbe	reconcile-payment	0	{"id": "f908dc446453b3da24bb853bd9f2ff"}	created	1000000000	0	0	f	2027-01-06 09:06:56.259857+00	\N	\N	\N	00:00:20	2027-01-06 09:06:53.259857+00	\N	2037-01-03 09:06:56.259857+00	\N	\N	standard
+ef9efd97-a4e1-41b6-bdb0-37b3c0d8a47b	reconcile-payment	0	{"id": "a045b9cbc86267e88a08027e6ab6a2"}	created	1000000000	0	0	f	2027-01-06 09:06:56.645924+00	\N	\N	\N	00:00:20	2027-01-06 09:06:53.645924+00	\N	2037-01-03 09:06:56.645924+00	\N	\N	standard
 \.
 COPY pgboss.jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784 (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
 \.
 COPY pgboss.jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
-426a1add-5e6d-4ba3-8bed-37e989b218ad	request-deadline	0	{"id": "8c41b78a-b90c-4ea9-84c8-fafbbdfae286"}	created	1000000000	0	0	f	2027-01-06 07:21:40.038684+00	\N	\N	\N	00:00:20	2027-01-06 07:06:40.038684+00	\N	2037-01-03 07:21:40.038684+00	\N	\N	standard
-f69f06c1-6608-4808-8c1a-5f60545aaa63	request-deadline	0	{"id": "8c41b78a-b90c-4ea9-84c8-fafbbdfae286"}	created	1000000000	0	0	f	2027-01-06 07:11:40.326091+00	\N	\N	\N	00:00:20	2027-01-06 07:06:40.326091+00	\N	2037-01-03 07:11:40.326091+00	\N	\N	standard
-66f48920-7ba5-426c-8aa8-772bae8d7d75	request-deadline	0	{"id": "cdd23d05-c981-4497-b6fe-e618d3923425"}	created	1000000000	0	0	f	2027-01-06 07:21:40.804887+00	\N	\N	\N	00:00:20	2027-01-06 07:06:40.804887+00	\N	2037-01-03 07:21:40.804887+00	\N	\N	standard
-3dffa6f6-0195-4113-85d3-6f2da0001a9c	request-deadline	0	{"id": "cdd23d05-c981-4497-b6fe-e618d3923425"}	created	1000000000	0	0	f	2027-01-06 07:11:40.966378+00	\N	\N	\N	00:00:20	2027-01-06 07:06:40.966378+00	\N	2037-01-03 07:11:40.966378+00	\N	\N	standard
-c1c9830a-3199-43ef-8369-f2cbd69e8a1b	request-deadline	0	{"id": "5d633339-8ff0-4d94-865a-c2351038db8a"}	created	1000000000	0	0	f	2027-01-06 07:21:41.388603+00	\N	\N	\N	00:00:20	2027-01-06 07:06:41.388603+00	\N	2037-01-03 07:21:41.388603+00	\N	\N	standard
-1c53a61b-ab6f-4482-8417-ff196b298c78	request-deadline	0	{"id": "5d633339-8ff0-4d94-865a-c2351038db8a"}	created	1000000000	0	0	f	2027-01-06 07:11:41.561782+00	\N	\N	\N	00:00:20	2027-01-06 07:06:41.561782+00	\N	2037-01-03 07:11:41.561782+00	\N	\N	standard
+db119449-f93c-468c-bce0-cfb1f24915e8	request-deadline	0	{"id": "36d1490e-d3cf-4266-bb1b-41123ef93ede"}	created	1000000000	0	0	f	2027-01-06 09:21:52.838575+00	\N	\N	\N	00:00:20	2027-01-06 09:06:52.838575+00	\N	2037-01-03 09:21:52.838575+00	\N	\N	standard
+27f04316-06eb-4547-9d9c-7c84c3929200	request-deadline	0	{"id": "36d1490e-d3cf-4266-bb1b-41123ef93ede"}	created	1000000000	0	0	f	2027-01-06 09:11:52.990538+00	\N	\N	\N	00:00:20	2027-01-06 09:06:52.990538+00	\N	2037-01-03 09:11:52.990538+00	\N	\N	standard
+760dc5f6-f938-4b3f-903b-ce127cccd165	request-deadline	0	{"id": "18a9fac4-19c2-4385-8aaa-3e99e10da049"}	created	1000000000	0	0	f	2027-01-06 09:21:53.228914+00	\N	\N	\N	00:00:20	2027-01-06 09:06:53.228914+00	\N	2037-01-03 09:21:53.228914+00	\N	\N	standard
+9edb0def-859c-4c83-9e77-a9ebd1a2312b	request-deadline	0	{"id": "18a9fac4-19c2-4385-8aaa-3e99e10da049"}	created	1000000000	0	0	f	2027-01-06 09:11:53.326628+00	\N	\N	\N	00:00:20	2027-01-06 09:06:53.326628+00	\N	2037-01-03 09:11:53.326628+00	\N	\N	standard
+ad9dc425-612f-4a93-90de-321b8e4d196c	request-deadline	0	{"id": "9f9c5737-682b-40bc-aed1-bad779ace290"}	created	1000000000	0	0	f	2027-01-06 09:21:53.618901+00	\N	\N	\N	00:00:20	2027-01-06 09:06:53.618901+00	\N	2037-01-03 09:21:53.618901+00	\N	\N	standard
+1bff925a-42bd-40e8-8d68-31ffa286b6a1	request-deadline	0	{"id": "9f9c5737-682b-40bc-aed1-bad779ace290"}	created	1000000000	0	0	f	2027-01-06 09:11:53.680951+00	\N	\N	\N	00:00:20	2027-01-06 09:06:53.680951+00	\N	2037-01-03 09:11:53.680951+00	\N	\N	standard
 \.
 COPY pgboss.queue (name, policy, retry_limit, retry_delay, retry_backoff, expire_seconds, retention_minutes, dead_letter, partition_name, created_on, updated_on) FROM stdin;
-request-deadline	standard	1000000000	0	\N	20	5256000	\N	jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c	2027-01-06 07:06:32.857478+00	2027-01-06 07:06:32.857478+00
-reconcile-payment	standard	1000000000	0	\N	20	5256000	\N	j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c	2027-01-06 07:06:32.857478+00	2027-01-06 07:06:32.857478+00
-settle-refund	standard	1000000000	0	\N	20	5256000	\N	jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784	2027-01-06 07:06:32.857478+00	2027-01-06 07:06:32.857478+00
-text-notification	standard	1000000000	0	\N	20	5256000	\N	j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca	2027-01-06 07:06:32.857478+00	2027-01-06 07:06:32.857478+00
+request-deadline	standard	1000000000	0	\N	20	5256000	\N	jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c	2027-01-06 09:06:49.143171+00	2027-01-06 09:06:49.143171+00
+reconcile-payment	standard	1000000000	0	\N	20	5256000	\N	j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c	2027-01-06 09:06:49.143171+00	2027-01-06 09:06:49.143171+00
+settle-refund	standard	1000000000	0	\N	20	5256000	\N	jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784	2027-01-06 09:06:49.143171+00	2027-01-06 09:06:49.143171+00
+text-notification	standard	1000000000	0	\N	20	5256000	\N	j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca	2027-01-06 09:06:49.143171+00	2027-01-06 09:06:49.143171+00
 \.
 COPY pgboss.schedule (name, cron, timezone, data, options, created_on, updated_on) FROM stdin;
 \.
 COPY pgboss.subscription (event, name, created_on, updated_on) FROM stdin;
 \.
 COPY pgboss.version (version, maintained_on, cron_on, monitored_on) FROM stdin;
-24	2027-01-06 07:06:37.857504+00	\N	\N
+24	\N	\N	\N
 \.
 COPY public.cases (id, request_id, kind, opened_by, reason, note, created_at, closed_at) FROM stdin;
-1	5d633339-8ff0-4d94-865a-c2351038db8a	dispute	c3e3f1a9-f333-45f6-9401-f16bb206df46	Still waiting	\N	2027-01-06 07:06:41.764962+00	\N
+1	9f9c5737-682b-40bc-aed1-bad779ace290	dispute	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	Still waiting	\N	2027-01-06 09:06:53.803642+00	\N
 \.
 COPY public.incidents (id, customer_id, vehicle_id, problem_type, note, lat, lng, address, created_at) FROM stdin;
-2561310a-5ab3-4dab-bd02-7d1f3408df4b	c3e3f1a9-f333-45f6-9401-f16bb206df46	cd770ee5-e411-4229-84b6-eedbacd51d12	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 07:06:40.012907+00
-d1979365-914f-4a15-92c6-85158e161521	c3e3f1a9-f333-45f6-9401-f16bb206df46	cd770ee5-e411-4229-84b6-eedbacd51d12	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 07:06:40.782444+00
-365f7b23-e104-4f51-b0ff-8af802b97bc4	c3e3f1a9-f333-45f6-9401-f16bb206df46	cd770ee5-e411-4229-84b6-eedbacd51d12	flat_tyre	Northbound, past exit 12 <b>'%' 🚗	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 07:06:41.34929+00
+b2f2fee1-7fa1-4b05-a8cb-023fde0d9ea5	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	0bfc4a61-d172-40a5-b3b7-fcf12c7f548e	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 09:06:52.825266+00
+f0fbad52-1cd0-466f-b29c-e78592237a6a	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	0bfc4a61-d172-40a5-b3b7-fcf12c7f548e	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 09:06:53.216556+00
+4cad3b9c-81c3-4dea-8a89-b12c7163bef2	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	0bfc4a61-d172-40a5-b3b7-fcf12c7f548e	flat_tyre	Northbound, past exit 12 <b>'%' 🚗	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 09:06:53.610846+00
 \.
 COPY public.migrations (name) FROM stdin;
 001-accounts.sql
@@ -642,93 +645,93 @@ COPY public.migrations (name) FROM stdin;
 004-money.sql
 005-office.sql
 \.
-COPY public.notifications (id, user_id, kind, request_id, sent_at, read_at, texted_at) FROM stdin;
-1	7694e5ae-66df-46b9-824a-b0741a095ef2	new_request	8c41b78a-b90c-4ea9-84c8-fafbbdfae286	2027-01-06 07:06:40.326091+00	\N	\N
-2	c3e3f1a9-f333-45f6-9401-f16bb206df46	received	8c41b78a-b90c-4ea9-84c8-fafbbdfae286	2027-01-06 07:06:40.435447+00	\N	\N
-3	c3e3f1a9-f333-45f6-9401-f16bb206df46	accepted	8c41b78a-b90c-4ea9-84c8-fafbbdfae286	2027-01-06 07:06:40.503618+00	\N	\N
-4	7694e5ae-66df-46b9-824a-b0741a095ef2	arrived	8c41b78a-b90c-4ea9-84c8-fafbbdfae286	2027-01-06 07:06:40.585468+00	\N	\N
-5	c3e3f1a9-f333-45f6-9401-f16bb206df46	completed	8c41b78a-b90c-4ea9-84c8-fafbbdfae286	2027-01-06 07:06:40.642657+00	\N	\N
-6	7694e5ae-66df-46b9-824a-b0741a095ef2	new_request	cdd23d05-c981-4497-b6fe-e618d3923425	2027-01-06 07:06:40.966378+00	\N	\N
-7	c3e3f1a9-f333-45f6-9401-f16bb206df46	received	cdd23d05-c981-4497-b6fe-e618d3923425	2027-01-06 07:06:41.083399+00	\N	\N
-8	c3e3f1a9-f333-45f6-9401-f16bb206df46	refused	cdd23d05-c981-4497-b6fe-e618d3923425	2027-01-06 07:06:41.148963+00	\N	\N
-9	c3e3f1a9-f333-45f6-9401-f16bb206df46	refunded	cdd23d05-c981-4497-b6fe-e618d3923425	2027-01-06 07:06:41.237329+00	\N	\N
-10	7694e5ae-66df-46b9-824a-b0741a095ef2	new_request	5d633339-8ff0-4d94-865a-c2351038db8a	2027-01-06 07:06:41.561782+00	\N	\N
-11	c3e3f1a9-f333-45f6-9401-f16bb206df46	received	5d633339-8ff0-4d94-865a-c2351038db8a	2027-01-06 07:06:41.670636+00	\N	\N
-12	c3e3f1a9-f333-45f6-9401-f16bb206df46	accepted	5d633339-8ff0-4d94-865a-c2351038db8a	2027-01-06 07:06:41.703577+00	\N	\N
+COPY public.notifications (id, user_id, kind, request_id, sent_at, read_at, text_due_at, texted_at) FROM stdin;
+1	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	new_request	36d1490e-d3cf-4266-bb1b-41123ef93ede	2027-01-06 09:06:52.990538+00	\N	2027-01-06 09:07:12.990538+00	\N
+2	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	received	36d1490e-d3cf-4266-bb1b-41123ef93ede	2027-01-06 09:06:53.098939+00	\N	\N	\N
+3	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	accepted	36d1490e-d3cf-4266-bb1b-41123ef93ede	2027-01-06 09:06:53.116203+00	\N	2027-01-06 09:07:13.116203+00	\N
+4	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	arrived	36d1490e-d3cf-4266-bb1b-41123ef93ede	2027-01-06 09:06:53.139451+00	\N	\N	\N
+5	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	completed	36d1490e-d3cf-4266-bb1b-41123ef93ede	2027-01-06 09:06:53.157131+00	\N	\N	\N
+6	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	new_request	18a9fac4-19c2-4385-8aaa-3e99e10da049	2027-01-06 09:06:53.326628+00	\N	2027-01-06 09:07:13.326628+00	\N
+7	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	received	18a9fac4-19c2-4385-8aaa-3e99e10da049	2027-01-06 09:06:53.42257+00	\N	\N	\N
+8	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	refused	18a9fac4-19c2-4385-8aaa-3e99e10da049	2027-01-06 09:06:53.443845+00	\N	2027-01-06 09:07:13.443845+00	\N
+9	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	refunded	18a9fac4-19c2-4385-8aaa-3e99e10da049	2027-01-06 09:06:53.527331+00	\N	\N	\N
+10	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	new_request	9f9c5737-682b-40bc-aed1-bad779ace290	2027-01-06 09:06:53.680951+00	\N	2027-01-06 09:07:13.680951+00	\N
+11	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	received	9f9c5737-682b-40bc-aed1-bad779ace290	2027-01-06 09:06:53.760917+00	\N	\N	\N
+12	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	accepted	9f9c5737-682b-40bc-aed1-bad779ace290	2027-01-06 09:06:53.780177+00	\N	2027-01-06 09:07:13.780177+00	\N
 \.
 COPY public.operator_actions (id, operator_id, action, provider_id, request_id, reason, created_at) FROM stdin;
-1	ccd40cf0-aff4-4847-b3d7-d21b39e2cef7	approve	7694e5ae-66df-46b9-824a-b0741a095ef2	\N	\N	2027-01-06 07:06:39.552261+00
+1	f0cdef62-2fc8-40ff-ba95-ecef69a2822d	approve	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	\N	\N	2027-01-06 09:06:52.711906+00
 \.
 COPY public.payments (id, request_id, state, amount, currency, card_ref, remember_card, checkout_url, error, created_at, submitted_at) FROM stdin;
-9fb2dd97fe4e28df342b1d458b5272	8c41b78a-b90c-4ea9-84c8-fafbbdfae286	succeeded	10000	USD	\N	f	http://127.0.0.1:36683/trial/checkout/payment_link/roadside_trial/9fb2dd97fe4e28df342b1d458b5272	\N	2027-01-06 07:06:40.155+00	2027-01-06 07:06:40.155+00
-d6564144a0c7ae7c93c729199b805b	cdd23d05-c981-4497-b6fe-e618d3923425	succeeded	10000	USD	\N	f	http://127.0.0.1:36683/trial/checkout/payment_link/roadside_trial/d6564144a0c7ae7c93c729199b805b	\N	2027-01-06 07:06:40.886+00	2027-01-06 07:06:40.886+00
-9bc174380898b0fe02e7101f801c66	5d633339-8ff0-4d94-865a-c2351038db8a	succeeded	10000	USD	\N	f	http://127.0.0.1:36683/trial/checkout/payment_link/roadside_trial/9bc174380898b0fe02e7101f801c66	\N	2027-01-06 07:06:41.452+00	2027-01-06 07:06:41.452+00
+1b74f9712f21b098ad165b0a88c2d0	36d1490e-d3cf-4266-bb1b-41123ef93ede	succeeded	10000	USD	\N	f	http://127.0.0.1:44501/trial/checkout/payment_link/roadside_trial/1b74f9712f21b098ad165b0a88c2d0	\N	2027-01-06 09:06:52.881+00	2027-01-06 09:06:52.881+00
+f908dc446453b3da24bb853bd9f2ff	18a9fac4-19c2-4385-8aaa-3e99e10da049	succeeded	10000	USD	\N	f	http://127.0.0.1:44501/trial/checkout/payment_link/roadside_trial/f908dc446453b3da24bb853bd9f2ff	\N	2027-01-06 09:06:53.26+00	2027-01-06 09:06:53.26+00
+a045b9cbc86267e88a08027e6ab6a2	9f9c5737-682b-40bc-aed1-bad779ace290	succeeded	10000	USD	\N	f	http://127.0.0.1:44501/trial/checkout/payment_link/roadside_trial/a045b9cbc86267e88a08027e6ab6a2	\N	2027-01-06 09:06:53.646+00	2027-01-06 09:06:53.646+00
 \.
 COPY public.phone_codes (id, phone, purpose, code_hash, account, tries, anonymous_tries, sent_at) FROM stdin;
 \.
 COPY public.price_items (provider_id, problem_type, amount, currency) FROM stdin;
-7694e5ae-66df-46b9-824a-b0741a095ef2	flat_tyre	10000	USD
+2cb82fa8-fb1e-4afb-9113-771bcd47b68f	flat_tyre	10000	USD
 \.
 COPY public.provider_positions (provider_id, seen_at, lat, lng, point, listed, vehicle_types, prices, summary) FROM stdin;
-7694e5ae-66df-46b9-824a-b0741a095ef2	2027-01-06 07:06:39.889318+00	45.0703	7.6869	(0.6998922568247805, 0.0944662035014895, 0.7079738450202314)	f	{car,motorcycle}	{"flat_tyre": 10000}	"id":"7694e5ae-66df-46b9-824a-b0741a095ef2","businessName":"Ridge Road Towing","kind":"both","currency":"USD","ratingAvg":4,"ratingCount":1
+2cb82fa8-fb1e-4afb-9113-771bcd47b68f	2027-01-06 09:06:52.796701+00	45.0703	7.6869	(0.6998922568247805, 0.0944662035014895, 0.7079738450202314)	f	{car,motorcycle}	{"flat_tyre": 10000}	"id":"2cb82fa8-fb1e-4afb-9113-771bcd47b68f","businessName":"Ridge Road Towing","kind":"both","currency":"USD","ratingAvg":4,"ratingCount":1
 \.
 COPY public.provider_profiles (user_id, business_name, kind, vehicle_types, base_lat, base_lng, status, status_reason, available, busy, rating_sum, rating_count, created_at) FROM stdin;
-7694e5ae-66df-46b9-824a-b0741a095ef2	Ridge Road Towing	both	{car,motorcycle}	45.0703	7.6869	approved	\N	t	t	4	1	2027-01-06 07:06:39.271301+00
+2cb82fa8-fb1e-4afb-9113-771bcd47b68f	Ridge Road Towing	both	{car,motorcycle}	45.0703	7.6869	approved	\N	t	t	4	1	2027-01-06 09:06:52.552205+00
 \.
 COPY public.rate_limits (key, points, expire) FROM stdin;
-codesByPhoneAndAddress:+12025550101 127.0.0.1	1	1799222798259
-codesByPhone:+12025550101	1	1799222798266
-codesByPhoneAndAddress:+12025550102 127.0.0.1	1	1799222798931
-codesByPhone:+12025550102	1	1799222798932
-codesByAddress:127.0.0.1	2	1799222798267
-accountCallsByAddress:127.0.0.1	5	1799219498184
-signInsByPhone:+12025550103	1	1799222799354
-writesByUser:c3e3f1a9-f333-45f6-9401-f16bb206df46	7	1799219258866
-paymentsByUser:c3e3f1a9-f333-45f6-9401-f16bb206df46	3	1799219260151
-reportsByUser:c3e3f1a9-f333-45f6-9401-f16bb206df46	1	1799222801763
+codesByPhoneAndAddress:+12025550101 127.0.0.1	1	1799230011936
+codesByPhone:+12025550101	1	1799230011937
+codesByPhoneAndAddress:+12025550102 127.0.0.1	1	1799230012275
+codesByPhone:+12025550102	1	1799230012281
+codesByAddress:127.0.0.1	2	1799230011938
+accountCallsByAddress:127.0.0.1	5	1799226711902
+signInsByPhone:+12025550103	1	1799230012615
+writesByUser:a61b5452-bf14-4bd6-a78c-bb4d8cb965de	7	1799226472227
+paymentsByUser:a61b5452-bf14-4bd6-a78c-bb4d8cb965de	3	1799226472877
+reportsByUser:a61b5452-bf14-4bd6-a78c-bb4d8cb965de	1	1799230013801
 \.
 COPY public.ratings (request_id, stars, comment, created_at) FROM stdin;
-8c41b78a-b90c-4ea9-84c8-fafbbdfae286	4	Quick	2027-01-06 07:06:40.71799+00
+36d1490e-d3cf-4266-bb1b-41123ef93ede	4	Quick	2027-01-06 09:06:53.18561+00
 \.
 COPY public.refunds (payment_id, request_id, service_id, state, failures, error, created_at, settled_at) FROM stdin;
-d6564144a0c7ae7c93c729199b805b	cdd23d05-c981-4497-b6fe-e618d3923425	d440c1df1c1546947fba2e79afc076	succeeded	0	\N	2027-01-06 07:06:41.148963+00	2027-01-06 07:06:41.246+00
+f908dc446453b3da24bb853bd9f2ff	18a9fac4-19c2-4385-8aaa-3e99e10da049	2f13f425cb6f04b2f70a0409858645	succeeded	0	\N	2027-01-06 09:06:53.443845+00	2027-01-06 09:06:53.527+00
 \.
 COPY public.request_moves (request_id, status, serial, actor, actor_id, created_at) FROM stdin;
-8c41b78a-b90c-4ea9-84c8-fafbbdfae286	paid	1	system	\N	2027-01-06 07:06:40.329+00
-8c41b78a-b90c-4ea9-84c8-fafbbdfae286	received	2	provider	7694e5ae-66df-46b9-824a-b0741a095ef2	2027-01-06 07:06:40.436+00
-8c41b78a-b90c-4ea9-84c8-fafbbdfae286	accepted	3	provider	7694e5ae-66df-46b9-824a-b0741a095ef2	2027-01-06 07:06:40.504+00
-8c41b78a-b90c-4ea9-84c8-fafbbdfae286	arrived	4	customer	c3e3f1a9-f333-45f6-9401-f16bb206df46	2027-01-06 07:06:40.586+00
-8c41b78a-b90c-4ea9-84c8-fafbbdfae286	completed	5	provider	7694e5ae-66df-46b9-824a-b0741a095ef2	2027-01-06 07:06:40.646+00
-cdd23d05-c981-4497-b6fe-e618d3923425	paid	6	system	\N	2027-01-06 07:06:40.973+00
-cdd23d05-c981-4497-b6fe-e618d3923425	received	7	provider	7694e5ae-66df-46b9-824a-b0741a095ef2	2027-01-06 07:06:41.086+00
-cdd23d05-c981-4497-b6fe-e618d3923425	refused	8	provider	7694e5ae-66df-46b9-824a-b0741a095ef2	2027-01-06 07:06:41.157+00
-cdd23d05-c981-4497-b6fe-e618d3923425	refunded	9	system	\N	2027-01-06 07:06:41.246+00
-5d633339-8ff0-4d94-865a-c2351038db8a	paid	10	system	\N	2027-01-06 07:06:41.562+00
-5d633339-8ff0-4d94-865a-c2351038db8a	received	11	provider	7694e5ae-66df-46b9-824a-b0741a095ef2	2027-01-06 07:06:41.676+00
-5d633339-8ff0-4d94-865a-c2351038db8a	accepted	12	provider	7694e5ae-66df-46b9-824a-b0741a095ef2	2027-01-06 07:06:41.711+00
+36d1490e-d3cf-4266-bb1b-41123ef93ede	paid	1	system	\N	2027-01-06 09:06:52.991+00
+36d1490e-d3cf-4266-bb1b-41123ef93ede	received	2	provider	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	2027-01-06 09:06:53.099+00
+36d1490e-d3cf-4266-bb1b-41123ef93ede	accepted	3	provider	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	2027-01-06 09:06:53.116+00
+36d1490e-d3cf-4266-bb1b-41123ef93ede	arrived	4	customer	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	2027-01-06 09:06:53.14+00
+36d1490e-d3cf-4266-bb1b-41123ef93ede	completed	5	provider	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	2027-01-06 09:06:53.157+00
+18a9fac4-19c2-4385-8aaa-3e99e10da049	paid	6	system	\N	2027-01-06 09:06:53.327+00
+18a9fac4-19c2-4385-8aaa-3e99e10da049	received	7	provider	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	2027-01-06 09:06:53.423+00
+18a9fac4-19c2-4385-8aaa-3e99e10da049	refused	8	provider	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	2027-01-06 09:06:53.444+00
+18a9fac4-19c2-4385-8aaa-3e99e10da049	refunded	9	system	\N	2027-01-06 09:06:53.527+00
+9f9c5737-682b-40bc-aed1-bad779ace290	paid	10	system	\N	2027-01-06 09:06:53.681+00
+9f9c5737-682b-40bc-aed1-bad779ace290	received	11	provider	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	2027-01-06 09:06:53.761+00
+9f9c5737-682b-40bc-aed1-bad779ace290	accepted	12	provider	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	2027-01-06 09:06:53.78+00
 \.
 COPY public.service_requests (id, serial, incident_id, customer_id, provider_id, price, commission, provider_net, currency, vehicle, status, payment_ref, refusal_reason, cancel_reason, answer_by, created_at, paid_at, received_at, accepted_at, refused_at, expired_at, arrived_at, completed_at, cancelled_at, refunded_at) FROM stdin;
-8c41b78a-b90c-4ea9-84c8-fafbbdfae286	1	2561310a-5ab3-4dab-bd02-7d1f3408df4b	c3e3f1a9-f333-45f6-9401-f16bb206df46	7694e5ae-66df-46b9-824a-b0741a095ef2	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	completed	9fb2dd97fe4e28df342b1d458b5272	\N	\N	2027-01-06 07:11:40.329+00	2027-01-06 07:06:40.038684+00	2027-01-06 07:06:40.329+00	2027-01-06 07:06:40.436+00	2027-01-06 07:06:40.504+00	\N	\N	2027-01-06 07:06:40.586+00	2027-01-06 07:06:40.646+00	\N	\N
-cdd23d05-c981-4497-b6fe-e618d3923425	2	d1979365-914f-4a15-92c6-85158e161521	c3e3f1a9-f333-45f6-9401-f16bb206df46	7694e5ae-66df-46b9-824a-b0741a095ef2	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	refunded	d6564144a0c7ae7c93c729199b805b	too_far	\N	2027-01-06 07:11:40.973+00	2027-01-06 07:06:40.804887+00	2027-01-06 07:06:40.973+00	2027-01-06 07:06:41.086+00	\N	2027-01-06 07:06:41.157+00	\N	\N	\N	\N	2027-01-06 07:06:41.246+00
-5d633339-8ff0-4d94-865a-c2351038db8a	3	365f7b23-e104-4f51-b0ff-8af802b97bc4	c3e3f1a9-f333-45f6-9401-f16bb206df46	7694e5ae-66df-46b9-824a-b0741a095ef2	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	accepted	9bc174380898b0fe02e7101f801c66	\N	\N	2027-01-06 07:11:41.562+00	2027-01-06 07:06:41.388603+00	2027-01-06 07:06:41.562+00	2027-01-06 07:06:41.676+00	2027-01-06 07:06:41.711+00	\N	\N	\N	\N	\N	\N
+36d1490e-d3cf-4266-bb1b-41123ef93ede	1	b2f2fee1-7fa1-4b05-a8cb-023fde0d9ea5	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	completed	1b74f9712f21b098ad165b0a88c2d0	\N	\N	2027-01-06 09:11:52.991+00	2027-01-06 09:06:52.838575+00	2027-01-06 09:06:52.991+00	2027-01-06 09:06:53.099+00	2027-01-06 09:06:53.116+00	\N	\N	2027-01-06 09:06:53.14+00	2027-01-06 09:06:53.157+00	\N	\N
+18a9fac4-19c2-4385-8aaa-3e99e10da049	2	f0fbad52-1cd0-466f-b29c-e78592237a6a	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	refunded	f908dc446453b3da24bb853bd9f2ff	too_far	\N	2027-01-06 09:11:53.327+00	2027-01-06 09:06:53.228914+00	2027-01-06 09:06:53.327+00	2027-01-06 09:06:53.423+00	\N	2027-01-06 09:06:53.444+00	\N	\N	\N	\N	2027-01-06 09:06:53.527+00
+9f9c5737-682b-40bc-aed1-bad779ace290	3	4cad3b9c-81c3-4dea-8a89-b12c7163bef2	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	accepted	a045b9cbc86267e88a08027e6ab6a2	\N	\N	2027-01-06 09:11:53.681+00	2027-01-06 09:06:53.618901+00	2027-01-06 09:06:53.681+00	2027-01-06 09:06:53.761+00	2027-01-06 09:06:53.78+00	\N	\N	\N	\N	\N	\N
 \.
 COPY public.sessions (id, user_id, push_endpoint, expires_at) FROM stdin;
-63b86927-cd87-47b1-8ef6-400aee654005	c3e3f1a9-f333-45f6-9401-f16bb206df46	\N	2029-01-05 07:06:38.747624+00
-89663a43-d897-4692-b398-8623ab9752b9	7694e5ae-66df-46b9-824a-b0741a095ef2	\N	2029-01-05 07:06:39.205171+00
-0d188709-2235-4f6e-957e-fb6d64f9ee6f	ccd40cf0-aff4-4847-b3d7-d21b39e2cef7	\N	2027-01-07 07:06:39.494387+00
+3e36bc46-a361-4738-aef0-14d3004ab3bf	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	\N	2029-01-05 09:06:52.14284+00
+ebe5d5ab-85bf-4afd-afa9-699ad3211ff3	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	\N	2029-01-05 09:06:52.494682+00
+9da47606-7049-4c15-aade-380c778f498b	f0cdef62-2fc8-40ff-ba95-ecef69a2822d	\N	2027-01-07 09:06:52.697612+00
 \.
 COPY public.socket_io_attachments (id, created_at, payload) FROM stdin;
 \.
 COPY public.users (id, auth_id, role, full_name, phone, password_hash, push_endpoint, card_ref, card_last4, created_at) FROM stdin;
-ccd40cf0-aff4-4847-b3d7-d21b39e2cef7	3eb477ce-29a4-4511-99cc-eea45ea760cf	operator	Test Operator	+12025550103	$2b$10$Oldxo7NpuZ7tWELeMuMVkOQeMZ/5gT6uV7Wn7NS0hM68c4k6utvxq	\N	\N	\N	2027-01-06 07:06:38.04285+00
-c3e3f1a9-f333-45f6-9401-f16bb206df46	3c7e5ada-d964-4e5d-b03a-05c1c20df0a7	customer	Test customer	+12025550101	$2b$10$dN9X5ohwauIwRZwZHxW84eKNbOBhXheAIfb/10rcPIvvXTnrERFou	\N	\N	\N	2027-01-06 07:06:38.747624+00
-7694e5ae-66df-46b9-824a-b0741a095ef2	6721e03a-43fe-4389-a2e3-d24538a85a13	provider	Test provider	+12025550102	$2b$10$6T6jHXON/qirEULubpCVaejExiOUb.Xolh.OCsN9vGEUzPMaZIVsK	\N	\N	\N	2027-01-06 07:06:39.205171+00
+f0cdef62-2fc8-40ff-ba95-ecef69a2822d	df3fdd85-e9ab-4079-b216-4cdc8aef993a	operator	Test Operator	+12025550103	$2b$10$p2t.hoLCxuG8lNIAKxj/TOOikdnbwdovMWDZhbnVDUWHJ0effFH1m	\N	\N	\N	2027-01-06 09:06:51.841145+00
+a61b5452-bf14-4bd6-a78c-bb4d8cb965de	fc5c633b-9029-469c-9341-027e5f6d8d83	customer	Test customer	+12025550101	$2b$10$7Bvd7SpAPG7JTwEmMPhQH.57pnDVFG6jeNKfNeCAN6KO8QUxr23BG	\N	\N	\N	2027-01-06 09:06:52.14284+00
+2cb82fa8-fb1e-4afb-9113-771bcd47b68f	66a00bef-61e1-4b2b-ac6d-9e3d14bb2ede	provider	Test provider	+12025550102	$2b$10$TidLe62.4oqhwpoAYal4HunmYkURZDVPOgMIaBiK6UFwEnmtBFeti	\N	\N	\N	2027-01-06 09:06:52.494682+00
 \.
 COPY public.vehicles (id, owner_id, type, make, model, plate, colour, year, created_at, deleted_at) FROM stdin;
-cd770ee5-e411-4229-84b6-eedbacd51d12	c3e3f1a9-f333-45f6-9401-f16bb206df46	car	Skoda	Octavia	AB-123	Green	\N	2027-01-06 07:06:38.904374+00	\N
+0bfc4a61-d172-40a5-b3b7-fcf12c7f548e	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	car	Skoda	Octavia	AB-123	Green	\N	2027-01-06 09:06:52.247424+00	\N
 \.
 COPY public.wallet_entries (id, provider_id, request_id, kind, amount, created_at) FROM stdin;
-1	7694e5ae-66df-46b9-824a-b0741a095ef2	8c41b78a-b90c-4ea9-84c8-fafbbdfae286	earning	9000	2027-01-06 07:06:40.642657+00
+1	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	36d1490e-d3cf-4266-bb1b-41123ef93ede	earning	9000	2027-01-06 09:06:53.157131+00
 \.
 SELECT pg_catalog.setval('public.cases_id_seq', 1, true);
 SELECT pg_catalog.setval('public.notifications_id_seq', 12, true);
@@ -832,6 +835,7 @@ CREATE INDEX cases_id_idx ON public.cases USING btree (id) WHERE (closed_at IS N
 CREATE INDEX cases_request_id_idx ON public.cases USING btree (request_id);
 CREATE INDEX notifications_request_id_idx ON public.notifications USING btree (request_id);
 CREATE INDEX notifications_sent_at_idx ON public.notifications USING btree (sent_at) WHERE (read_at IS NULL);
+CREATE INDEX notifications_text_due_at_idx ON public.notifications USING btree (text_due_at) WHERE ((text_due_at IS NOT NULL) AND (read_at IS NULL));
 CREATE INDEX notifications_user_id_id_idx ON public.notifications USING btree (user_id, id);
 CREATE UNIQUE INDEX one_job_per_provider ON public.service_requests USING btree (provider_id) WHERE (status = ANY (ARRAY['accepted'::text, 'arrived'::text]));
 CREATE UNIQUE INDEX one_open_case_per_cause ON public.cases USING btree (request_id, kind, opened_by) NULLS NOT DISTINCT WHERE (closed_at IS NULL);
@@ -860,8 +864,9 @@ ALTER INDEX pgboss.job_pkey ATTACH PARTITION pgboss.j5a9d473f4fcbcc9e5c11becf72b
 ALTER INDEX pgboss.job_pkey ATTACH PARTITION pgboss.j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c_pkey;
 ALTER INDEX pgboss.job_pkey ATTACH PARTITION pgboss.jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784_pkey;
 ALTER INDEX pgboss.job_pkey ATTACH PARTITION pgboss.jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c_pkey;
+CREATE TRIGGER copy_provider_listed AFTER UPDATE ON public.provider_profiles FOR EACH ROW WHEN ((old.listed <> new.listed)) EXECUTE FUNCTION public.copy_provider_listed();
 CREATE TRIGGER copy_provider_offer AFTER INSERT OR DELETE OR UPDATE ON public.price_items FOR EACH ROW EXECUTE FUNCTION public.copy_provider_offer('provider_id');
-CREATE TRIGGER copy_provider_offer AFTER INSERT OR UPDATE ON public.provider_profiles FOR EACH ROW EXECUTE FUNCTION public.copy_provider_offer('user_id');
+CREATE TRIGGER copy_provider_offer AFTER INSERT OR UPDATE OF business_name, kind, vehicle_types, rating_sum, rating_count ON public.provider_profiles FOR EACH ROW EXECUTE FUNCTION public.copy_provider_offer('user_id');
 CREATE TRIGGER mark_provider_busy AFTER UPDATE OF status ON public.service_requests FOR EACH ROW WHEN (((old.status = ANY (ARRAY['accepted'::text, 'arrived'::text])) <> (new.status = ANY (ARRAY['accepted'::text, 'arrived'::text])))) EXECUTE FUNCTION public.mark_provider_busy();
 CREATE TRIGGER refuse_wallet_edit BEFORE DELETE OR UPDATE ON public.wallet_entries FOR EACH ROW EXECUTE FUNCTION public.refuse_wallet_edit();
 ALTER TABLE ONLY pgboss.j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca
