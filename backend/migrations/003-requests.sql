@@ -23,6 +23,8 @@ CREATE TABLE service_requests (
 	provider_net integer NOT NULL CHECK (provider_net >= 0),
 	currency text NOT NULL,
 	vehicle jsonb NOT NULL,
+	-- The incident's note, which it follows only while the request awaits payment.
+	note text,
 	status text NOT NULL DEFAULT 'awaiting_payment' CHECK (status IN (
 		'awaiting_payment', 'paid', 'received', 'accepted', 'refused', 'expired',
 		'arrived', 'completed', 'cancelled', 'refunded'

@@ -7,7 +7,7 @@ import { NEWEST, PAGE_READ } from "./paging.js";
 export const withDetails = chosen => `
 	SELECT r.*, now() AS server_time,
 		(SELECT json_build_object('id', id, 'vehicleId', vehicle_id, 'problemType', problem_type,
-				'note', note, 'lat', lat, 'lng', lng, 'address', address)
+				'note', r.note, 'lat', lat, 'lng', lng, 'address', address)
 			FROM incidents WHERE id = r.incident_id) AS incident,
 		(SELECT json_build_object('fullName', full_name, 'phone', phone)
 			FROM users WHERE id = r.customer_id) AS customer,

@@ -7,8 +7,8 @@ export const statusIn = statuses => `status IN ('${statuses.join("', '")}')`;
 export const insertRequest = request =>
 	sqlOne(
 		`INSERT INTO service_requests
-			(incident_id, customer_id, provider_id, price, commission, provider_net, currency, vehicle)
-		VALUES ($1, $2, $3, $4, $5, $6, $7, $8) RETURNING id`,
+			(incident_id, customer_id, provider_id, price, commission, provider_net, currency, vehicle, note)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) RETURNING id`,
 		[
 			request.incidentId,
 			request.customerId,
@@ -18,6 +18,7 @@ export const insertRequest = request =>
 			request.providerNet,
 			request.currency,
 			request.vehicle,
+			request.note,
 		],
 	);
 
@@ -84,6 +85,9 @@ export const savePaymentRef = request =>
 		request.id,
 		request.paymentRef,
 	]);
+
+export const saveNote = (id, note) =>
+	sql("UPDATE service_requests SET note = $2 WHERE id = $1", [id, note]);
 
 /** The ids of requests that this provider can still answer, oldest first. */
 export const findWaitingIds = async providerId => {

@@ -37,6 +37,7 @@ export const book = (user, { incidentId, providerId, quotedPrice }) =>
 			providerId,
 			customerId: user.id,
 			vehicle: vehicleDetails(vehicle),
+			note: incident.note,
 			price: offer.price,
 			currency: offer.currency,
 			...splitPrice(offer.price, settings.COMMISSION_BPS),

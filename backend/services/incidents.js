@@ -1,7 +1,7 @@
 import { inTransaction } from "../config/database.js";
 import { conflict, notFound } from "../errors.js";
 import { Incident } from "../models/Incident.js";
-import { lockOpenRequestOf } from "../models/ServiceRequest.js";
+import { lockOpenRequestOf, saveNote } from "../models/ServiceRequest.js";
 import { applyDeadline } from "./lifecycle.js";
 import { describePlace } from "./places.js";
 import { findOwnVehicle } from "./vehicles.js";
@@ -26,9 +26,12 @@ export const lockOwnIncident = async (user, id) => {
 export const requestInProgress = () =>
 	conflict("request_in_progress", "This incident already has a paid request.");
 
+/** Reaches the unpaid request and later ones. Earlier ones keep what their provider saw. */
 export const changeNote = (user, id, changes) =>
 	inTransaction(async () => {
 		const { incident, open } = await lockOwnIncident(user, id);
 		if (open?.paidAt) throw requestInProgress();
-		return incident.update(changes);
+		await incident.update(changes);
+		if (open) await saveNote(open.id, incident.note);
+		return incident;
 	});

@@ -4,7 +4,8 @@ import {
 	abandonUnpaid,
 	awaitOutcome,
 	book,
-	saveIncident,
+	reportIncident,
+	saveNote,
 	startPayment,
 } from "../store/payments";
 
@@ -77,19 +78,28 @@ export const usePayment = (order, onPaid) => {
 
 	const abandon = () => incident.current && dispatch(abandonUnpaid(incident.current.id));
 
+	const bookProvider = async () => {
+		const request = await dispatch(
+			book({
+				incidentId: incident.current.id,
+				providerId: order.provider.id,
+				quotedPrice: price,
+			}),
+		);
+		// An order that came from an ended request holds the note of that time.
+		incident.current = request.incident;
+		setRequestId(request.id);
+		return request.id;
+	};
+
 	const pay = async ({ note, ...choices }) => {
 		if (busy.current) return;
 		busy.current = true;
 		setState({ phase: "sending" });
 		try {
-			incident.current = await dispatch(saveIncident(incident.current, order, note));
-			const booking = {
-				incidentId: incident.current.id,
-				providerId: order.provider.id,
-				quotedPrice: price,
-			};
-			const id = requestId ?? (await dispatch(book(booking))).id;
-			setRequestId(id);
+			incident.current ??= await dispatch(reportIncident(order, note));
+			const id = requestId ?? (await bookProvider());
+			incident.current = await dispatch(saveNote(incident.current, note));
 			await (life.current.signal.aborted ? abandon() : charge(id, choices));
 		} catch (error) {
 			if (error.code === "price_changed") setPrice(error.price);

@@ -10,12 +10,11 @@ const LOOK_AGAIN_MS = 1000;
 const send = (endpoint, argument) => dispatch =>
 	dispatch(endpoint.initiate(argument, { track: false })).unwrap();
 
-/** Makes the order's incident, or brings the note of the one that `saved` holds up to date. */
-export const saveIncident = (saved, { vehicleId, problemType, pin }, note) => {
-	if (!saved) {
-		const { lat, lng } = pin;
-		return send(createIncident, { vehicleId, problemType, lat, lng, note });
-	}
+export const reportIncident = ({ vehicleId, problemType, pin: { lat, lng } }, note) =>
+	send(createIncident, { vehicleId, problemType, lat, lng, note });
+
+/** Brings the note of the `saved` incident up to date, and gives the incident. */
+export const saveNote = (saved, note) => {
 	const unchanged = (saved.note ?? "") === (note ?? "");
 	return unchanged
 		? () => saved
