@@ -1,6 +1,6 @@
 import { PROBLEM_TYPES, VEHICLE_TYPES } from "#rules";
 import { registerOperator } from "../backend/commands.js";
-import { signUp } from "./client.js";
+import { signUp, untilTexted } from "./client.js";
 
 const VEHICLE = {
 	type: "car",
@@ -25,13 +25,13 @@ const PRICE_SHARES = {
 const BASE = { baseLat: 39.74, baseLng: -104.99 };
 
 /** Gives a provider's account its profile and approval, unless it has had them. */
-export const ensureProfile = async (provider, operator, business) => {
+export const ensureProfile = async (stack, { provider, operator }, business) => {
 	const { businessName, kind, flatTyre, vehicleTypes = VEHICLE_TYPES } = business;
 	const prices = PROBLEM_TYPES.map(problemType => ({
 		problemType,
 		amount: Math.round((flatTyre * PRICE_SHARES[problemType]) / 100) * 100,
 	}));
-	const { hasProviderProfile } = await provider.call("GET", "/me");
+	const { phone, hasProviderProfile } = await provider.call("GET", "/me");
 	const profile = await (hasProviderProfile
 		? provider.call("GET", "/provider/profile")
 		: provider.call("PUT", "/provider/profile", {
@@ -42,7 +42,10 @@ export const ensureProfile = async (provider, operator, business) => {
 				...BASE,
 			}));
 	if (profile.status === "pending" && !profile.statusReason) {
-		await operator.call("POST", `/operator/providers/${profile.userId}/approve`);
+		// The trial's page shows every text that comes after the set-up.
+		await untilTexted(stack, phone, () =>
+			operator.call("POST", `/operator/providers/${profile.userId}/approve`),
+		);
 	}
 	return profile;
 };
@@ -72,7 +75,7 @@ export const ensureAccounts = async (stack, identity) => {
 	};
 	await Promise.all([
 		ensureVehicle(customer).catch(unlessTakenOver),
-		ensureProfile(provider, operator, business).catch(unlessTakenOver),
+		ensureProfile(stack, { provider, operator }, business).catch(unlessTakenOver),
 		operator.call("GET", "/me").catch(unlessTakenOver),
 	]);
 	return { customer, provider, operator };

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
 const TIME_LIMIT_MS = 15_000;
 
 /** One call to the public API. A refusal throws, with its `status` and `code`. */
@@ -24,6 +26,14 @@ export const signUp = async ({ url, sms }, account) => {
 	const started = await callApi(url, "POST", "/auth/sign-up", { body: account });
 	const [code] = sms.inbox(started.phone).at(-1).text.match(/\d{6}/);
 	return callApi(url, "POST", "/auth/verify", { body: { ...started, code } });
+};
+
+/** Runs `cause`, then waits for the text that it sends to `phone`, though not for ever. */
+export const untilTexted = async ({ sms }, phone, cause) => {
+	const before = sms.inbox(phone).length;
+	await cause();
+	const deadline = Date.now() + TIME_LIMIT_MS;
+	while (sms.inbox(phone).length === before && Date.now() < deadline) await sleep(20);
 };
 
 export const signIn = ({ url }, { phone, password }) =>

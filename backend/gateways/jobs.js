@@ -8,6 +8,7 @@ export const QUEUES = {
 	payment: "reconcile-payment",
 	refund: "settle-refund",
 	text: "text-notification",
+	decision: "text-decision",
 };
 
 // A job that a crash interrupted is taken again once it expires and the next maintenance

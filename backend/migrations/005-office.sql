@@ -23,7 +23,9 @@ CREATE TABLE operator_actions (
 	provider_id uuid REFERENCES provider_profiles,
 	request_id uuid REFERENCES service_requests,
 	reason text,
-	created_at timestamptz NOT NULL DEFAULT now()
+	created_at timestamptz NOT NULL DEFAULT now(),
+	-- When a decision on a provider was texted to them.
+	texted_at timestamptz
 );
 CREATE INDEX ON operator_actions (provider_id);
 CREATE INDEX ON operator_actions (request_id);

@@ -1,12 +1,29 @@
-import { sql } from "../config/database.js";
+import { sql, sqlOne } from "../config/database.js";
 
 /** Records what an operator did to a provider or to a request, and why. */
 export const insertAction = (operator, { action, providerId, requestId, reason }) =>
-	sql(
+	sqlOne(
 		`INSERT INTO operator_actions (operator_id, action, provider_id, request_id, reason)
-		VALUES ($1, $2, $3, $4, $5)`,
+		VALUES ($1, $2, $3, $4, $5) RETURNING id`,
 		[operator.id, action, providerId, requestId, reason],
 	);
+
+/** A decision with its provider's phone and standing, unless it has been texted or overtaken. */
+export const findUntoldDecision = id =>
+	sqlOne(
+		`SELECT action, phone, status_reason,
+			extract(epoch FROM now() - a.created_at)::float8 AS age_seconds
+		FROM operator_actions a
+			JOIN provider_profiles ON user_id = a.provider_id
+			JOIN users u ON u.id = a.provider_id
+		WHERE a.id = $1 AND texted_at IS NULL AND NOT EXISTS (
+			SELECT FROM operator_actions WHERE provider_id = a.provider_id AND id > a.id
+		)`,
+		[id],
+	);
+
+export const markDecisionTexted = id =>
+	sql("UPDATE operator_actions SET texted_at = now() WHERE id = $1", [id]);
 
 const listActionsBy = column => id =>
 	sql(

@@ -1,9 +1,6 @@
 import { inTransaction } from "../config/database.js";
-import { logger } from "../config/logger.js";
 import { notFound } from "../errors.js";
-import { GatewayError } from "../gateways/GatewayError.js";
 import { QUEUES, enqueue } from "../gateways/jobs.js";
-import { sendSms } from "../gateways/sms.js";
 import { emitToLocalUsers } from "../gateways/sockets.js";
 import {
 	findOwnNotification,
@@ -18,6 +15,7 @@ import { readDetail } from "../models/RequestDetail.js";
 import { toPage } from "../models/paging.js";
 import { move } from "./lifecycle.js";
 import { withOwnRequest } from "./requests.js";
+import { tryText } from "./texting.js";
 import { notificationText } from "./texts.js";
 
 const TEXT_RETRY_SECONDS = 5;
@@ -54,19 +52,14 @@ export const textIfUnheard = async id => {
 	const request = await readDetail(notification.requestId);
 	const text = notificationText(notification, request);
 	if (!text) return null;
-	try {
-		await sendSms({ to: notification.phone, text });
-	} catch (error) {
-		if (!(error instanceof GatewayError)) throw error;
-		logger.error(
-			{ err: error, notificationId: id },
-			"a notification could not be texted",
-		);
-		const age = (request.serverTime - notification.sentAt) / 1000;
-		return error.retryable && age < TEXT_WITHIN_SECONDS ? TEXT_RETRY_SECONDS : null;
-	}
-	await markTexted(id);
-	return null;
+	const age = (request.serverTime - notification.sentAt) / 1000;
+	return tryText({
+		to: notification.phone,
+		text,
+		about: { notificationId: id },
+		retrySeconds: age < TEXT_WITHIN_SECONDS ? TEXT_RETRY_SECONDS : null,
+		markSent: () => markTexted(id),
+	});
 };
 
 /**

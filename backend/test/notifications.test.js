@@ -13,7 +13,10 @@ const app = await startTestServer({ SMS_FALLBACK_SECONDS: "3600" });
 
 const inbox = async (person, query = "") =>
 	(await person.get(`/notifications${query}`)).items;
-const newsOf = async person => (await app.texts(person.phone)).slice(1);
+const newsOf = async person =>
+	(await app.texts(person.phone))
+		.slice(1)
+		.filter(text => !text.includes("you are approved"));
 
 const paidRequest = async (profile, spot) => {
 	const [customer, provider] = [await app.customer(), await app.provider(spot, profile)];

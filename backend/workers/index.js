@@ -1,4 +1,5 @@
 import { QUEUES } from "../gateways/jobs.js";
+import { textDecision } from "../services/approvals.js";
 import { keepHouse } from "../services/housekeeping.js";
 import { enforceDeadline } from "../services/lifecycle.js";
 import {
@@ -23,6 +24,7 @@ export const startWorkers = () => {
 		workQueue(QUEUES.refund, settleRefund, PAYMENT_JOBS_AT_ONCE),
 		workQueue(QUEUES.text, textIfUnheard),
 		repeat("the search for due texts", 500, queueDueTexts),
+		workQueue(QUEUES.decision, textDecision),
 		repeat("the catch-up prompt", 3000, promptCatchUp),
 		repeat("the socket check", 15_000, disconnectEndedSessions),
 		repeat("housekeeping", 60_000, keepHouse),

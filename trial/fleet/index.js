@@ -19,7 +19,7 @@ export const startFleet = async (
 		const account = identity(`fleet ${index + 1}`, credentials =>
 			signUp(stack, { ...credentials, fullName: "Simulated Provider", role: "provider" }),
 		);
-		const profile = await ensureProfile(account, operator, business);
+		const profile = await ensureProfile(stack, { provider: account, operator }, business);
 		const driver = createDriver({ call: account.call, business, profile, paceMs });
 		drivers.push(driver);
 		shifts.push(startShift({ url: stack.url, token: account.token, step: driver.step }));

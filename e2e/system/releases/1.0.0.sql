@@ -234,6 +234,29 @@ CREATE TABLE pgboss.jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784 (
     policy text,
     CONSTRAINT cjc CHECK ((name = 'settle-refund'::text))
 );
+CREATE TABLE pgboss.jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    name text NOT NULL,
+    priority integer DEFAULT 0 NOT NULL,
+    data jsonb,
+    state pgboss.job_state DEFAULT 'created'::pgboss.job_state NOT NULL,
+    retry_limit integer DEFAULT 2 NOT NULL,
+    retry_count integer DEFAULT 0 NOT NULL,
+    retry_delay integer DEFAULT 0 NOT NULL,
+    retry_backoff boolean DEFAULT false NOT NULL,
+    start_after timestamp with time zone DEFAULT now() NOT NULL,
+    started_on timestamp with time zone,
+    singleton_key text,
+    singleton_on timestamp without time zone,
+    expire_in interval DEFAULT '00:15:00'::interval NOT NULL,
+    created_on timestamp with time zone DEFAULT now() NOT NULL,
+    completed_on timestamp with time zone,
+    keep_until timestamp with time zone DEFAULT (now() + '14 days'::interval) NOT NULL,
+    output jsonb,
+    dead_letter text,
+    policy text,
+    CONSTRAINT cjc CHECK ((name = 'text-decision'::text))
+);
 CREATE TABLE pgboss.jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     name text NOT NULL,
@@ -350,6 +373,7 @@ CREATE TABLE public.operator_actions (
     request_id uuid,
     reason text,
     created_at timestamp with time zone DEFAULT now() NOT NULL,
+    texted_at timestamp with time zone,
     CONSTRAINT operator_actions_action_check CHECK ((action = ANY (ARRAY['approve'::text, 'turn_down'::text, 'suspend'::text, 'reinstate'::text, 'cancel'::text, 'refund'::text, 'dismiss'::text])))
 );
 ALTER TABLE public.operator_actions ALTER COLUMN id ADD GENERATED ALWAYS AS IDENTITY (
@@ -492,6 +516,7 @@ CREATE TABLE public.service_requests (
     provider_net integer NOT NULL,
     currency text NOT NULL,
     vehicle jsonb NOT NULL,
+    note text,
     status text DEFAULT 'awaiting_payment'::text NOT NULL,
     payment_ref text,
     refusal_reason text,
@@ -596,6 +621,7 @@ ALTER TABLE public.wallet_entries ALTER COLUMN id ADD GENERATED ALWAYS AS IDENTI
 ALTER TABLE ONLY pgboss.job ATTACH PARTITION pgboss.j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca FOR VALUES IN ('text-notification');
 ALTER TABLE ONLY pgboss.job ATTACH PARTITION pgboss.j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c FOR VALUES IN ('reconcile-payment');
 ALTER TABLE ONLY pgboss.job ATTACH PARTITION pgboss.jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784 FOR VALUES IN ('settle-refund');
+ALTER TABLE ONLY pgboss.job ATTACH PARTITION pgboss.jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c FOR VALUES IN ('text-decision');
 ALTER TABLE ONLY pgboss.job ATTACH PARTITION pgboss.jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c FOR VALUES IN ('request-deadline');
 ALTER TABLE ONLY public.socket_io_attachments ALTER COLUMN id SET DEFAULT nextval('public.socket_io_attachments_id_seq'::regclass);
 COPY pgboss.archive (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy, archived_on) FROM stdin;
@@ -603,25 +629,28 @@ COPY pgboss.archive (id, name, priority, data, state, retry_limit, retry_count, 
 COPY pgboss.j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
 \.
 COPY pgboss.j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
-8b6ae95b-574a-4aa3-95d8-498bb862cddc	reconcile-payment	0	{"id": "1b74f9712f21b098ad165b0a88c2d0"}	created	1000000000	0	0	f	2027-01-06 09:06:55.880698+00	\N	\N	\N	00:00:20	2027-01-06 09:06:52.880698+00	\N	2037-01-03 09:06:55.880698+00	\N	\N	standard
-2f5dba46-b0cd-45b7-bd31-04388456edbe	reconcile-payment	0	{"id": "f908dc446453b3da24bb853bd9f2ff"}	created	1000000000	0	0	f	2027-01-06 09:06:56.259857+00	\N	\N	\N	00:00:20	2027-01-06 09:06:53.259857+00	\N	2037-01-03 09:06:56.259857+00	\N	\N	standard
-ef9efd97-a4e1-41b6-bdb0-37b3c0d8a47b	reconcile-payment	0	{"id": "a045b9cbc86267e88a08027e6ab6a2"}	created	1000000000	0	0	f	2027-01-06 09:06:56.645924+00	\N	\N	\N	00:00:20	2027-01-06 09:06:53.645924+00	\N	2037-01-03 09:06:56.645924+00	\N	\N	standard
+266f85dc-ee18-42c1-abc9-ebcfb4ef39ab	reconcile-payment	0	{"id": "ad1d60e21f70e827c8a37f398e332a"}	created	1000000000	0	0	f	2027-01-06 09:13:19.132915+00	\N	\N	\N	00:00:20	2027-01-06 09:13:16.132915+00	\N	2037-01-03 09:13:19.132915+00	\N	\N	standard
+fd95bc31-e6df-4970-a165-6928ed075c17	reconcile-payment	0	{"id": "e36753ea550d04f47594643662d424"}	created	1000000000	0	0	f	2027-01-06 09:13:19.387908+00	\N	\N	\N	00:00:20	2027-01-06 09:13:16.387908+00	\N	2037-01-03 09:13:19.387908+00	\N	\N	standard
+8acab9de-9175-422d-91cb-9e7e7de9dd57	reconcile-payment	0	{"id": "1549ed3970624b92ac9076f4edfa3b"}	created	1000000000	0	0	f	2027-01-06 09:13:19.893602+00	\N	\N	\N	00:00:20	2027-01-06 09:13:16.893602+00	\N	2037-01-03 09:13:19.893602+00	\N	\N	standard
 \.
 COPY pgboss.jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784 (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
 \.
+COPY pgboss.jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
+\.
 COPY pgboss.jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
-db119449-f93c-468c-bce0-cfb1f24915e8	request-deadline	0	{"id": "36d1490e-d3cf-4266-bb1b-41123ef93ede"}	created	1000000000	0	0	f	2027-01-06 09:21:52.838575+00	\N	\N	\N	00:00:20	2027-01-06 09:06:52.838575+00	\N	2037-01-03 09:21:52.838575+00	\N	\N	standard
-27f04316-06eb-4547-9d9c-7c84c3929200	request-deadline	0	{"id": "36d1490e-d3cf-4266-bb1b-41123ef93ede"}	created	1000000000	0	0	f	2027-01-06 09:11:52.990538+00	\N	\N	\N	00:00:20	2027-01-06 09:06:52.990538+00	\N	2037-01-03 09:11:52.990538+00	\N	\N	standard
-760dc5f6-f938-4b3f-903b-ce127cccd165	request-deadline	0	{"id": "18a9fac4-19c2-4385-8aaa-3e99e10da049"}	created	1000000000	0	0	f	2027-01-06 09:21:53.228914+00	\N	\N	\N	00:00:20	2027-01-06 09:06:53.228914+00	\N	2037-01-03 09:21:53.228914+00	\N	\N	standard
-9edb0def-859c-4c83-9e77-a9ebd1a2312b	request-deadline	0	{"id": "18a9fac4-19c2-4385-8aaa-3e99e10da049"}	created	1000000000	0	0	f	2027-01-06 09:11:53.326628+00	\N	\N	\N	00:00:20	2027-01-06 09:06:53.326628+00	\N	2037-01-03 09:11:53.326628+00	\N	\N	standard
-ad9dc425-612f-4a93-90de-321b8e4d196c	request-deadline	0	{"id": "9f9c5737-682b-40bc-aed1-bad779ace290"}	created	1000000000	0	0	f	2027-01-06 09:21:53.618901+00	\N	\N	\N	00:00:20	2027-01-06 09:06:53.618901+00	\N	2037-01-03 09:21:53.618901+00	\N	\N	standard
-1bff925a-42bd-40e8-8d68-31ffa286b6a1	request-deadline	0	{"id": "9f9c5737-682b-40bc-aed1-bad779ace290"}	created	1000000000	0	0	f	2027-01-06 09:11:53.680951+00	\N	\N	\N	00:00:20	2027-01-06 09:06:53.680951+00	\N	2037-01-03 09:11:53.680951+00	\N	\N	standard
+80d0f94a-a492-42b8-9ca1-eb52815f8508	request-deadline	0	{"id": "5b558203-7876-4d8c-b2fb-bf245e2f6ce1"}	created	1000000000	0	0	f	2027-01-06 09:28:16.104924+00	\N	\N	\N	00:00:20	2027-01-06 09:13:16.104924+00	\N	2037-01-03 09:28:16.104924+00	\N	\N	standard
+4b40f67c-3500-4f32-a9d2-e948f1684c70	request-deadline	0	{"id": "5b558203-7876-4d8c-b2fb-bf245e2f6ce1"}	created	1000000000	0	0	f	2027-01-06 09:18:16.186712+00	\N	\N	\N	00:00:20	2027-01-06 09:13:16.186712+00	\N	2037-01-03 09:18:16.186712+00	\N	\N	standard
+798fe03d-90ba-4de0-9226-5703ee32c117	request-deadline	0	{"id": "66c081d4-1393-4552-acf4-409e26bbda57"}	created	1000000000	0	0	f	2027-01-06 09:28:16.369136+00	\N	\N	\N	00:00:20	2027-01-06 09:13:16.369136+00	\N	2037-01-03 09:28:16.369136+00	\N	\N	standard
+ac65be27-a8c4-4a63-ad78-a4f4d26b822a	request-deadline	0	{"id": "66c081d4-1393-4552-acf4-409e26bbda57"}	created	1000000000	0	0	f	2027-01-06 09:18:16.451174+00	\N	\N	\N	00:00:20	2027-01-06 09:13:16.451174+00	\N	2037-01-03 09:18:16.451174+00	\N	\N	standard
+ee838eaa-7f98-4b7a-881e-ecec986f2fff	request-deadline	0	{"id": "49e520ed-7077-4114-b837-2f7b0c82049c"}	created	1000000000	0	0	f	2027-01-06 09:28:16.78566+00	\N	\N	\N	00:00:20	2027-01-06 09:13:16.78566+00	\N	2037-01-03 09:28:16.78566+00	\N	\N	standard
+ee208af7-034b-4205-9c6b-bd4c0153b6c9	request-deadline	0	{"id": "49e520ed-7077-4114-b837-2f7b0c82049c"}	created	1000000000	0	0	f	2027-01-06 09:18:17.149416+00	\N	\N	\N	00:00:20	2027-01-06 09:13:17.149416+00	\N	2037-01-03 09:18:17.149416+00	\N	\N	standard
 \.
 COPY pgboss.queue (name, policy, retry_limit, retry_delay, retry_backoff, expire_seconds, retention_minutes, dead_letter, partition_name, created_on, updated_on) FROM stdin;
-request-deadline	standard	1000000000	0	\N	20	5256000	\N	jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c	2027-01-06 09:06:49.143171+00	2027-01-06 09:06:49.143171+00
-reconcile-payment	standard	1000000000	0	\N	20	5256000	\N	j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c	2027-01-06 09:06:49.143171+00	2027-01-06 09:06:49.143171+00
-settle-refund	standard	1000000000	0	\N	20	5256000	\N	jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784	2027-01-06 09:06:49.143171+00	2027-01-06 09:06:49.143171+00
-text-notification	standard	1000000000	0	\N	20	5256000	\N	j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca	2027-01-06 09:06:49.143171+00	2027-01-06 09:06:49.143171+00
+request-deadline	standard	1000000000	0	\N	20	5256000	\N	jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c	2027-01-06 09:13:13.582486+00	2027-01-06 09:13:13.582486+00
+reconcile-payment	standard	1000000000	0	\N	20	5256000	\N	j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c	2027-01-06 09:13:13.582486+00	2027-01-06 09:13:13.582486+00
+settle-refund	standard	1000000000	0	\N	20	5256000	\N	jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784	2027-01-06 09:13:13.582486+00	2027-01-06 09:13:13.582486+00
+text-notification	standard	1000000000	0	\N	20	5256000	\N	j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca	2027-01-06 09:13:13.582486+00	2027-01-06 09:13:13.582486+00
+text-decision	standard	1000000000	0	\N	20	5256000	\N	jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c	2027-01-06 09:13:13.582486+00	2027-01-06 09:13:13.582486+00
 \.
 COPY pgboss.schedule (name, cron, timezone, data, options, created_on, updated_on) FROM stdin;
 \.
@@ -631,12 +660,12 @@ COPY pgboss.version (version, maintained_on, cron_on, monitored_on) FROM stdin;
 24	\N	\N	\N
 \.
 COPY public.cases (id, request_id, kind, opened_by, reason, note, created_at, closed_at) FROM stdin;
-1	9f9c5737-682b-40bc-aed1-bad779ace290	dispute	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	Still waiting	\N	2027-01-06 09:06:53.803642+00	\N
+1	49e520ed-7077-4114-b837-2f7b0c82049c	dispute	2b893753-6f8d-4ad9-876e-ca1b66bfb841	Still waiting	\N	2027-01-06 09:13:17.26146+00	\N
 \.
 COPY public.incidents (id, customer_id, vehicle_id, problem_type, note, lat, lng, address, created_at) FROM stdin;
-b2f2fee1-7fa1-4b05-a8cb-023fde0d9ea5	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	0bfc4a61-d172-40a5-b3b7-fcf12c7f548e	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 09:06:52.825266+00
-f0fbad52-1cd0-466f-b29c-e78592237a6a	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	0bfc4a61-d172-40a5-b3b7-fcf12c7f548e	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 09:06:53.216556+00
-4cad3b9c-81c3-4dea-8a89-b12c7163bef2	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	0bfc4a61-d172-40a5-b3b7-fcf12c7f548e	flat_tyre	Northbound, past exit 12 <b>'%' 🚗	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 09:06:53.610846+00
+eb01123b-14e8-4abe-9faf-88fd082f6684	2b893753-6f8d-4ad9-876e-ca1b66bfb841	29176a31-1738-4502-a089-a224a1e0c917	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 09:13:16.096436+00
+fcff3ea4-1c48-49f5-b750-be6e8c2d6107	2b893753-6f8d-4ad9-876e-ca1b66bfb841	29176a31-1738-4502-a089-a224a1e0c917	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 09:13:16.360959+00
+c41b8318-d9a2-45e4-b801-1e07e1aad8f1	2b893753-6f8d-4ad9-876e-ca1b66bfb841	29176a31-1738-4502-a089-a224a1e0c917	flat_tyre	Northbound, past exit 12 <b>'%' 🚗	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 09:13:16.655022+00
 \.
 COPY public.migrations (name) FROM stdin;
 001-accounts.sql
@@ -646,92 +675,92 @@ COPY public.migrations (name) FROM stdin;
 005-office.sql
 \.
 COPY public.notifications (id, user_id, kind, request_id, sent_at, read_at, text_due_at, texted_at) FROM stdin;
-1	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	new_request	36d1490e-d3cf-4266-bb1b-41123ef93ede	2027-01-06 09:06:52.990538+00	\N	2027-01-06 09:07:12.990538+00	\N
-2	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	received	36d1490e-d3cf-4266-bb1b-41123ef93ede	2027-01-06 09:06:53.098939+00	\N	\N	\N
-3	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	accepted	36d1490e-d3cf-4266-bb1b-41123ef93ede	2027-01-06 09:06:53.116203+00	\N	2027-01-06 09:07:13.116203+00	\N
-4	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	arrived	36d1490e-d3cf-4266-bb1b-41123ef93ede	2027-01-06 09:06:53.139451+00	\N	\N	\N
-5	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	completed	36d1490e-d3cf-4266-bb1b-41123ef93ede	2027-01-06 09:06:53.157131+00	\N	\N	\N
-6	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	new_request	18a9fac4-19c2-4385-8aaa-3e99e10da049	2027-01-06 09:06:53.326628+00	\N	2027-01-06 09:07:13.326628+00	\N
-7	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	received	18a9fac4-19c2-4385-8aaa-3e99e10da049	2027-01-06 09:06:53.42257+00	\N	\N	\N
-8	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	refused	18a9fac4-19c2-4385-8aaa-3e99e10da049	2027-01-06 09:06:53.443845+00	\N	2027-01-06 09:07:13.443845+00	\N
-9	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	refunded	18a9fac4-19c2-4385-8aaa-3e99e10da049	2027-01-06 09:06:53.527331+00	\N	\N	\N
-10	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	new_request	9f9c5737-682b-40bc-aed1-bad779ace290	2027-01-06 09:06:53.680951+00	\N	2027-01-06 09:07:13.680951+00	\N
-11	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	received	9f9c5737-682b-40bc-aed1-bad779ace290	2027-01-06 09:06:53.760917+00	\N	\N	\N
-12	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	accepted	9f9c5737-682b-40bc-aed1-bad779ace290	2027-01-06 09:06:53.780177+00	\N	2027-01-06 09:07:13.780177+00	\N
+1	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	new_request	5b558203-7876-4d8c-b2fb-bf245e2f6ce1	2027-01-06 09:13:16.186712+00	\N	2027-01-06 09:13:36.186712+00	\N
+2	2b893753-6f8d-4ad9-876e-ca1b66bfb841	received	5b558203-7876-4d8c-b2fb-bf245e2f6ce1	2027-01-06 09:13:16.264214+00	\N	\N	\N
+3	2b893753-6f8d-4ad9-876e-ca1b66bfb841	accepted	5b558203-7876-4d8c-b2fb-bf245e2f6ce1	2027-01-06 09:13:16.280492+00	\N	2027-01-06 09:13:36.280492+00	\N
+4	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	arrived	5b558203-7876-4d8c-b2fb-bf245e2f6ce1	2027-01-06 09:13:16.300455+00	\N	\N	\N
+5	2b893753-6f8d-4ad9-876e-ca1b66bfb841	completed	5b558203-7876-4d8c-b2fb-bf245e2f6ce1	2027-01-06 09:13:16.316411+00	\N	\N	\N
+6	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	new_request	66c081d4-1393-4552-acf4-409e26bbda57	2027-01-06 09:13:16.451174+00	\N	2027-01-06 09:13:36.451174+00	\N
+7	2b893753-6f8d-4ad9-876e-ca1b66bfb841	received	66c081d4-1393-4552-acf4-409e26bbda57	2027-01-06 09:13:16.493892+00	\N	\N	\N
+8	2b893753-6f8d-4ad9-876e-ca1b66bfb841	refused	66c081d4-1393-4552-acf4-409e26bbda57	2027-01-06 09:13:16.507222+00	\N	2027-01-06 09:13:36.507222+00	\N
+9	2b893753-6f8d-4ad9-876e-ca1b66bfb841	refunded	66c081d4-1393-4552-acf4-409e26bbda57	2027-01-06 09:13:16.552731+00	\N	\N	\N
+10	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	new_request	49e520ed-7077-4114-b837-2f7b0c82049c	2027-01-06 09:13:17.149416+00	\N	2027-01-06 09:13:37.149416+00	\N
+11	2b893753-6f8d-4ad9-876e-ca1b66bfb841	received	49e520ed-7077-4114-b837-2f7b0c82049c	2027-01-06 09:13:17.230043+00	\N	\N	\N
+12	2b893753-6f8d-4ad9-876e-ca1b66bfb841	accepted	49e520ed-7077-4114-b837-2f7b0c82049c	2027-01-06 09:13:17.24419+00	\N	2027-01-06 09:13:37.24419+00	\N
 \.
-COPY public.operator_actions (id, operator_id, action, provider_id, request_id, reason, created_at) FROM stdin;
-1	f0cdef62-2fc8-40ff-ba95-ecef69a2822d	approve	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	\N	\N	2027-01-06 09:06:52.711906+00
+COPY public.operator_actions (id, operator_id, action, provider_id, request_id, reason, created_at, texted_at) FROM stdin;
+1	4b3c97a3-4f95-4b3a-a215-ad44a289a787	approve	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	\N	\N	2027-01-06 09:13:16.016228+00	2027-01-06 09:13:16.034201+00
 \.
 COPY public.payments (id, request_id, state, amount, currency, card_ref, remember_card, checkout_url, error, created_at, submitted_at) FROM stdin;
-1b74f9712f21b098ad165b0a88c2d0	36d1490e-d3cf-4266-bb1b-41123ef93ede	succeeded	10000	USD	\N	f	http://127.0.0.1:44501/trial/checkout/payment_link/roadside_trial/1b74f9712f21b098ad165b0a88c2d0	\N	2027-01-06 09:06:52.881+00	2027-01-06 09:06:52.881+00
-f908dc446453b3da24bb853bd9f2ff	18a9fac4-19c2-4385-8aaa-3e99e10da049	succeeded	10000	USD	\N	f	http://127.0.0.1:44501/trial/checkout/payment_link/roadside_trial/f908dc446453b3da24bb853bd9f2ff	\N	2027-01-06 09:06:53.26+00	2027-01-06 09:06:53.26+00
-a045b9cbc86267e88a08027e6ab6a2	9f9c5737-682b-40bc-aed1-bad779ace290	succeeded	10000	USD	\N	f	http://127.0.0.1:44501/trial/checkout/payment_link/roadside_trial/a045b9cbc86267e88a08027e6ab6a2	\N	2027-01-06 09:06:53.646+00	2027-01-06 09:06:53.646+00
+ad1d60e21f70e827c8a37f398e332a	5b558203-7876-4d8c-b2fb-bf245e2f6ce1	succeeded	10000	USD	\N	f	http://127.0.0.1:39717/trial/checkout/payment_link/roadside_trial/ad1d60e21f70e827c8a37f398e332a	\N	2027-01-06 09:13:16.133+00	2027-01-06 09:13:16.133+00
+e36753ea550d04f47594643662d424	66c081d4-1393-4552-acf4-409e26bbda57	succeeded	10000	USD	\N	f	http://127.0.0.1:39717/trial/checkout/payment_link/roadside_trial/e36753ea550d04f47594643662d424	\N	2027-01-06 09:13:16.388+00	2027-01-06 09:13:16.388+00
+1549ed3970624b92ac9076f4edfa3b	49e520ed-7077-4114-b837-2f7b0c82049c	succeeded	10000	USD	\N	f	http://127.0.0.1:39717/trial/checkout/payment_link/roadside_trial/1549ed3970624b92ac9076f4edfa3b	\N	2027-01-06 09:13:16.894+00	2027-01-06 09:13:16.894+00
 \.
 COPY public.phone_codes (id, phone, purpose, code_hash, account, tries, anonymous_tries, sent_at) FROM stdin;
 \.
 COPY public.price_items (provider_id, problem_type, amount, currency) FROM stdin;
-2cb82fa8-fb1e-4afb-9113-771bcd47b68f	flat_tyre	10000	USD
+3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	flat_tyre	10000	USD
 \.
 COPY public.provider_positions (provider_id, seen_at, lat, lng, point, listed, vehicle_types, prices, summary) FROM stdin;
-2cb82fa8-fb1e-4afb-9113-771bcd47b68f	2027-01-06 09:06:52.796701+00	45.0703	7.6869	(0.6998922568247805, 0.0944662035014895, 0.7079738450202314)	f	{car,motorcycle}	{"flat_tyre": 10000}	"id":"2cb82fa8-fb1e-4afb-9113-771bcd47b68f","businessName":"Ridge Road Towing","kind":"both","currency":"USD","ratingAvg":4,"ratingCount":1
+3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	2027-01-06 09:13:16.069266+00	45.0703	7.6869	(0.6998922568247805, 0.0944662035014895, 0.7079738450202314)	f	{car,motorcycle}	{"flat_tyre": 10000}	"id":"3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0","businessName":"Ridge Road Towing","kind":"both","currency":"USD","ratingAvg":4,"ratingCount":1
 \.
 COPY public.provider_profiles (user_id, business_name, kind, vehicle_types, base_lat, base_lng, status, status_reason, available, busy, rating_sum, rating_count, created_at) FROM stdin;
-2cb82fa8-fb1e-4afb-9113-771bcd47b68f	Ridge Road Towing	both	{car,motorcycle}	45.0703	7.6869	approved	\N	t	t	4	1	2027-01-06 09:06:52.552205+00
+3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	Ridge Road Towing	both	{car,motorcycle}	45.0703	7.6869	approved	\N	t	t	4	1	2027-01-06 09:13:15.906622+00
 \.
 COPY public.rate_limits (key, points, expire) FROM stdin;
-codesByPhoneAndAddress:+12025550101 127.0.0.1	1	1799230011936
-codesByPhone:+12025550101	1	1799230011937
-codesByPhoneAndAddress:+12025550102 127.0.0.1	1	1799230012275
-codesByPhone:+12025550102	1	1799230012281
-codesByAddress:127.0.0.1	2	1799230011938
-accountCallsByAddress:127.0.0.1	5	1799226711902
-signInsByPhone:+12025550103	1	1799230012615
-writesByUser:a61b5452-bf14-4bd6-a78c-bb4d8cb965de	7	1799226472227
-paymentsByUser:a61b5452-bf14-4bd6-a78c-bb4d8cb965de	3	1799226472877
-reportsByUser:a61b5452-bf14-4bd6-a78c-bb4d8cb965de	1	1799230013801
+codesByPhoneAndAddress:+12025550101 127.0.0.1	1	1799230395516
+codesByPhone:+12025550101	1	1799230395517
+codesByPhoneAndAddress:+12025550102 127.0.0.1	1	1799230395769
+codesByPhone:+12025550102	1	1799230395769
+codesByAddress:127.0.0.1	2	1799230395518
+accountCallsByAddress:127.0.0.1	5	1799227095471
+signInsByPhone:+12025550103	1	1799230395936
+writesByUser:2b893753-6f8d-4ad9-876e-ca1b66bfb841	7	1799226855722
+paymentsByUser:2b893753-6f8d-4ad9-876e-ca1b66bfb841	3	1799226856130
+reportsByUser:2b893753-6f8d-4ad9-876e-ca1b66bfb841	1	1799230397259
 \.
 COPY public.ratings (request_id, stars, comment, created_at) FROM stdin;
-36d1490e-d3cf-4266-bb1b-41123ef93ede	4	Quick	2027-01-06 09:06:53.18561+00
+5b558203-7876-4d8c-b2fb-bf245e2f6ce1	4	Quick	2027-01-06 09:13:16.341903+00
 \.
 COPY public.refunds (payment_id, request_id, service_id, state, failures, error, created_at, settled_at) FROM stdin;
-f908dc446453b3da24bb853bd9f2ff	18a9fac4-19c2-4385-8aaa-3e99e10da049	2f13f425cb6f04b2f70a0409858645	succeeded	0	\N	2027-01-06 09:06:53.443845+00	2027-01-06 09:06:53.527+00
+e36753ea550d04f47594643662d424	66c081d4-1393-4552-acf4-409e26bbda57	9160e19c810a703a6229659895d0c7	succeeded	0	\N	2027-01-06 09:13:16.507222+00	2027-01-06 09:13:16.556+00
 \.
 COPY public.request_moves (request_id, status, serial, actor, actor_id, created_at) FROM stdin;
-36d1490e-d3cf-4266-bb1b-41123ef93ede	paid	1	system	\N	2027-01-06 09:06:52.991+00
-36d1490e-d3cf-4266-bb1b-41123ef93ede	received	2	provider	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	2027-01-06 09:06:53.099+00
-36d1490e-d3cf-4266-bb1b-41123ef93ede	accepted	3	provider	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	2027-01-06 09:06:53.116+00
-36d1490e-d3cf-4266-bb1b-41123ef93ede	arrived	4	customer	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	2027-01-06 09:06:53.14+00
-36d1490e-d3cf-4266-bb1b-41123ef93ede	completed	5	provider	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	2027-01-06 09:06:53.157+00
-18a9fac4-19c2-4385-8aaa-3e99e10da049	paid	6	system	\N	2027-01-06 09:06:53.327+00
-18a9fac4-19c2-4385-8aaa-3e99e10da049	received	7	provider	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	2027-01-06 09:06:53.423+00
-18a9fac4-19c2-4385-8aaa-3e99e10da049	refused	8	provider	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	2027-01-06 09:06:53.444+00
-18a9fac4-19c2-4385-8aaa-3e99e10da049	refunded	9	system	\N	2027-01-06 09:06:53.527+00
-9f9c5737-682b-40bc-aed1-bad779ace290	paid	10	system	\N	2027-01-06 09:06:53.681+00
-9f9c5737-682b-40bc-aed1-bad779ace290	received	11	provider	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	2027-01-06 09:06:53.761+00
-9f9c5737-682b-40bc-aed1-bad779ace290	accepted	12	provider	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	2027-01-06 09:06:53.78+00
+5b558203-7876-4d8c-b2fb-bf245e2f6ce1	paid	1	system	\N	2027-01-06 09:13:16.187+00
+5b558203-7876-4d8c-b2fb-bf245e2f6ce1	received	2	provider	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	2027-01-06 09:13:16.264+00
+5b558203-7876-4d8c-b2fb-bf245e2f6ce1	accepted	3	provider	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	2027-01-06 09:13:16.28+00
+5b558203-7876-4d8c-b2fb-bf245e2f6ce1	arrived	4	customer	2b893753-6f8d-4ad9-876e-ca1b66bfb841	2027-01-06 09:13:16.301+00
+5b558203-7876-4d8c-b2fb-bf245e2f6ce1	completed	5	provider	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	2027-01-06 09:13:16.316+00
+66c081d4-1393-4552-acf4-409e26bbda57	paid	6	system	\N	2027-01-06 09:13:16.455+00
+66c081d4-1393-4552-acf4-409e26bbda57	received	7	provider	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	2027-01-06 09:13:16.494+00
+66c081d4-1393-4552-acf4-409e26bbda57	refused	8	provider	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	2027-01-06 09:13:16.507+00
+66c081d4-1393-4552-acf4-409e26bbda57	refunded	9	system	\N	2027-01-06 09:13:16.556+00
+49e520ed-7077-4114-b837-2f7b0c82049c	paid	10	system	\N	2027-01-06 09:13:17.15+00
+49e520ed-7077-4114-b837-2f7b0c82049c	received	11	provider	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	2027-01-06 09:13:17.23+00
+49e520ed-7077-4114-b837-2f7b0c82049c	accepted	12	provider	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	2027-01-06 09:13:17.244+00
 \.
-COPY public.service_requests (id, serial, incident_id, customer_id, provider_id, price, commission, provider_net, currency, vehicle, status, payment_ref, refusal_reason, cancel_reason, answer_by, created_at, paid_at, received_at, accepted_at, refused_at, expired_at, arrived_at, completed_at, cancelled_at, refunded_at) FROM stdin;
-36d1490e-d3cf-4266-bb1b-41123ef93ede	1	b2f2fee1-7fa1-4b05-a8cb-023fde0d9ea5	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	completed	1b74f9712f21b098ad165b0a88c2d0	\N	\N	2027-01-06 09:11:52.991+00	2027-01-06 09:06:52.838575+00	2027-01-06 09:06:52.991+00	2027-01-06 09:06:53.099+00	2027-01-06 09:06:53.116+00	\N	\N	2027-01-06 09:06:53.14+00	2027-01-06 09:06:53.157+00	\N	\N
-18a9fac4-19c2-4385-8aaa-3e99e10da049	2	f0fbad52-1cd0-466f-b29c-e78592237a6a	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	refunded	f908dc446453b3da24bb853bd9f2ff	too_far	\N	2027-01-06 09:11:53.327+00	2027-01-06 09:06:53.228914+00	2027-01-06 09:06:53.327+00	2027-01-06 09:06:53.423+00	\N	2027-01-06 09:06:53.444+00	\N	\N	\N	\N	2027-01-06 09:06:53.527+00
-9f9c5737-682b-40bc-aed1-bad779ace290	3	4cad3b9c-81c3-4dea-8a89-b12c7163bef2	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	accepted	a045b9cbc86267e88a08027e6ab6a2	\N	\N	2027-01-06 09:11:53.681+00	2027-01-06 09:06:53.618901+00	2027-01-06 09:06:53.681+00	2027-01-06 09:06:53.761+00	2027-01-06 09:06:53.78+00	\N	\N	\N	\N	\N	\N
+COPY public.service_requests (id, serial, incident_id, customer_id, provider_id, price, commission, provider_net, currency, vehicle, note, status, payment_ref, refusal_reason, cancel_reason, answer_by, created_at, paid_at, received_at, accepted_at, refused_at, expired_at, arrived_at, completed_at, cancelled_at, refunded_at) FROM stdin;
+5b558203-7876-4d8c-b2fb-bf245e2f6ce1	1	eb01123b-14e8-4abe-9faf-88fd082f6684	2b893753-6f8d-4ad9-876e-ca1b66bfb841	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	\N	completed	ad1d60e21f70e827c8a37f398e332a	\N	\N	2027-01-06 09:18:16.187+00	2027-01-06 09:13:16.104924+00	2027-01-06 09:13:16.187+00	2027-01-06 09:13:16.264+00	2027-01-06 09:13:16.28+00	\N	\N	2027-01-06 09:13:16.301+00	2027-01-06 09:13:16.316+00	\N	\N
+66c081d4-1393-4552-acf4-409e26bbda57	2	fcff3ea4-1c48-49f5-b750-be6e8c2d6107	2b893753-6f8d-4ad9-876e-ca1b66bfb841	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	\N	refunded	e36753ea550d04f47594643662d424	too_far	\N	2027-01-06 09:18:16.455+00	2027-01-06 09:13:16.369136+00	2027-01-06 09:13:16.455+00	2027-01-06 09:13:16.494+00	\N	2027-01-06 09:13:16.507+00	\N	\N	\N	\N	2027-01-06 09:13:16.556+00
+49e520ed-7077-4114-b837-2f7b0c82049c	3	c41b8318-d9a2-45e4-b801-1e07e1aad8f1	2b893753-6f8d-4ad9-876e-ca1b66bfb841	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	Northbound, past exit 12 <b>'%' 🚗	accepted	1549ed3970624b92ac9076f4edfa3b	\N	\N	2027-01-06 09:18:17.15+00	2027-01-06 09:13:16.78566+00	2027-01-06 09:13:17.15+00	2027-01-06 09:13:17.23+00	2027-01-06 09:13:17.244+00	\N	\N	\N	\N	\N	\N
 \.
 COPY public.sessions (id, user_id, push_endpoint, expires_at) FROM stdin;
-3e36bc46-a361-4738-aef0-14d3004ab3bf	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	\N	2029-01-05 09:06:52.14284+00
-ebe5d5ab-85bf-4afd-afa9-699ad3211ff3	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	\N	2029-01-05 09:06:52.494682+00
-9da47606-7049-4c15-aade-380c778f498b	f0cdef62-2fc8-40ff-ba95-ecef69a2822d	\N	2027-01-07 09:06:52.697612+00
+6b1082b6-c34c-4958-bec0-4947835b138c	2b893753-6f8d-4ad9-876e-ca1b66bfb841	\N	2029-01-05 09:13:15.682462+00
+a5f4f8b5-4f4b-4275-91bf-f20f8b9b4066	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	\N	2029-01-05 09:13:15.8898+00
+f88b0949-8bc2-4f39-9ff7-f14dd5faa0ef	4b3c97a3-4f95-4b3a-a215-ad44a289a787	\N	2027-01-07 09:13:16.005478+00
 \.
 COPY public.socket_io_attachments (id, created_at, payload) FROM stdin;
 \.
 COPY public.users (id, auth_id, role, full_name, phone, password_hash, push_endpoint, card_ref, card_last4, created_at) FROM stdin;
-f0cdef62-2fc8-40ff-ba95-ecef69a2822d	df3fdd85-e9ab-4079-b216-4cdc8aef993a	operator	Test Operator	+12025550103	$2b$10$p2t.hoLCxuG8lNIAKxj/TOOikdnbwdovMWDZhbnVDUWHJ0effFH1m	\N	\N	\N	2027-01-06 09:06:51.841145+00
-a61b5452-bf14-4bd6-a78c-bb4d8cb965de	fc5c633b-9029-469c-9341-027e5f6d8d83	customer	Test customer	+12025550101	$2b$10$7Bvd7SpAPG7JTwEmMPhQH.57pnDVFG6jeNKfNeCAN6KO8QUxr23BG	\N	\N	\N	2027-01-06 09:06:52.14284+00
-2cb82fa8-fb1e-4afb-9113-771bcd47b68f	66a00bef-61e1-4b2b-ac6d-9e3d14bb2ede	provider	Test provider	+12025550102	$2b$10$TidLe62.4oqhwpoAYal4HunmYkURZDVPOgMIaBiK6UFwEnmtBFeti	\N	\N	\N	2027-01-06 09:06:52.494682+00
+4b3c97a3-4f95-4b3a-a215-ad44a289a787	05df1531-a2a3-4854-ac79-3c2525699e91	operator	Test Operator	+12025550103	$2b$10$2.qEFVLnbRYGU3FBP/1c9efjZ4f7ZAnsMzlkrCGS3QE25cx6cuK1C	\N	\N	\N	2027-01-06 09:13:15.399251+00
+2b893753-6f8d-4ad9-876e-ca1b66bfb841	099c1ddd-3865-48ae-bf55-d694d61ecb9f	customer	Test customer	+12025550101	$2b$10$ueEbh/OTkHu3RBKaUXyaReX4gQn9gh93HUg/qFRKtaufDIrp42rx2	\N	\N	\N	2027-01-06 09:13:15.682462+00
+3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	034fe83d-d30c-405f-994a-e9e69a755fe7	provider	Test provider	+12025550102	$2b$10$rWLYpeXKt2Wv9Bx3yNkmi.4B4MjZOtEVm876KSvH3V7A345DuEoyS	\N	\N	\N	2027-01-06 09:13:15.8898+00
 \.
 COPY public.vehicles (id, owner_id, type, make, model, plate, colour, year, created_at, deleted_at) FROM stdin;
-0bfc4a61-d172-40a5-b3b7-fcf12c7f548e	a61b5452-bf14-4bd6-a78c-bb4d8cb965de	car	Skoda	Octavia	AB-123	Green	\N	2027-01-06 09:06:52.247424+00	\N
+29176a31-1738-4502-a089-a224a1e0c917	2b893753-6f8d-4ad9-876e-ca1b66bfb841	car	Skoda	Octavia	AB-123	Green	\N	2027-01-06 09:13:15.746614+00	\N
 \.
 COPY public.wallet_entries (id, provider_id, request_id, kind, amount, created_at) FROM stdin;
-1	2cb82fa8-fb1e-4afb-9113-771bcd47b68f	36d1490e-d3cf-4266-bb1b-41123ef93ede	earning	9000	2027-01-06 09:06:53.157131+00
+1	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	5b558203-7876-4d8c-b2fb-bf245e2f6ce1	earning	9000	2027-01-06 09:13:16.316411+00
 \.
 SELECT pg_catalog.setval('public.cases_id_seq', 1, true);
 SELECT pg_catalog.setval('public.notifications_id_seq', 12, true);
@@ -750,6 +779,8 @@ ALTER TABLE ONLY pgboss.j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7
     ADD CONSTRAINT j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c_pkey PRIMARY KEY (name, id);
 ALTER TABLE ONLY pgboss.jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784
     ADD CONSTRAINT jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784_pkey PRIMARY KEY (name, id);
+ALTER TABLE ONLY pgboss.jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c
+    ADD CONSTRAINT jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c_pkey PRIMARY KEY (name, id);
 ALTER TABLE ONLY pgboss.jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c
     ADD CONSTRAINT jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c_pkey PRIMARY KEY (name, id);
 ALTER TABLE ONLY pgboss.queue
@@ -826,6 +857,11 @@ CREATE UNIQUE INDEX jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784_i2
 CREATE UNIQUE INDEX jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784_i3 ON pgboss.jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784 USING btree (name, state, COALESCE(singleton_key, ''::text)) WHERE ((state <= 'active'::pgboss.job_state) AND (policy = 'stately'::text));
 CREATE UNIQUE INDEX jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784_i4 ON pgboss.jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784 USING btree (name, singleton_on, COALESCE(singleton_key, ''::text)) WHERE ((state <> 'cancelled'::pgboss.job_state) AND (singleton_on IS NOT NULL));
 CREATE INDEX jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784_i5 ON pgboss.jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784 USING btree (name, start_after) INCLUDE (priority, created_on, id) WHERE (state < 'active'::pgboss.job_state);
+CREATE UNIQUE INDEX jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c_i1 ON pgboss.jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c USING btree (name, COALESCE(singleton_key, ''::text)) WHERE ((state = 'created'::pgboss.job_state) AND (policy = 'short'::text));
+CREATE UNIQUE INDEX jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c_i2 ON pgboss.jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c USING btree (name, COALESCE(singleton_key, ''::text)) WHERE ((state = 'active'::pgboss.job_state) AND (policy = 'singleton'::text));
+CREATE UNIQUE INDEX jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c_i3 ON pgboss.jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c USING btree (name, state, COALESCE(singleton_key, ''::text)) WHERE ((state <= 'active'::pgboss.job_state) AND (policy = 'stately'::text));
+CREATE UNIQUE INDEX jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c_i4 ON pgboss.jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c USING btree (name, singleton_on, COALESCE(singleton_key, ''::text)) WHERE ((state <> 'cancelled'::pgboss.job_state) AND (singleton_on IS NOT NULL));
+CREATE INDEX jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c_i5 ON pgboss.jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c USING btree (name, start_after) INCLUDE (priority, created_on, id) WHERE (state < 'active'::pgboss.job_state);
 CREATE UNIQUE INDEX jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c_i1 ON pgboss.jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c USING btree (name, COALESCE(singleton_key, ''::text)) WHERE ((state = 'created'::pgboss.job_state) AND (policy = 'short'::text));
 CREATE UNIQUE INDEX jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c_i2 ON pgboss.jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c USING btree (name, COALESCE(singleton_key, ''::text)) WHERE ((state = 'active'::pgboss.job_state) AND (policy = 'singleton'::text));
 CREATE UNIQUE INDEX jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c_i3 ON pgboss.jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c USING btree (name, state, COALESCE(singleton_key, ''::text)) WHERE ((state <= 'active'::pgboss.job_state) AND (policy = 'stately'::text));
@@ -863,6 +899,7 @@ CREATE INDEX wallet_entries_provider_id_id_amount_idx ON public.wallet_entries U
 ALTER INDEX pgboss.job_pkey ATTACH PARTITION pgboss.j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca_pkey;
 ALTER INDEX pgboss.job_pkey ATTACH PARTITION pgboss.j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c_pkey;
 ALTER INDEX pgboss.job_pkey ATTACH PARTITION pgboss.jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784_pkey;
+ALTER INDEX pgboss.job_pkey ATTACH PARTITION pgboss.jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c_pkey;
 ALTER INDEX pgboss.job_pkey ATTACH PARTITION pgboss.jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c_pkey;
 CREATE TRIGGER copy_provider_listed AFTER UPDATE ON public.provider_profiles FOR EACH ROW WHEN ((old.listed <> new.listed)) EXECUTE FUNCTION public.copy_provider_listed();
 CREATE TRIGGER copy_provider_offer AFTER INSERT OR DELETE OR UPDATE ON public.price_items FOR EACH ROW EXECUTE FUNCTION public.copy_provider_offer('provider_id');
@@ -875,6 +912,8 @@ ALTER TABLE ONLY pgboss.j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7
     ADD CONSTRAINT dlq_fkey FOREIGN KEY (dead_letter) REFERENCES pgboss.queue(name) ON DELETE RESTRICT DEFERRABLE INITIALLY DEFERRED;
 ALTER TABLE ONLY pgboss.jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784
     ADD CONSTRAINT dlq_fkey FOREIGN KEY (dead_letter) REFERENCES pgboss.queue(name) ON DELETE RESTRICT DEFERRABLE INITIALLY DEFERRED;
+ALTER TABLE ONLY pgboss.jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c
+    ADD CONSTRAINT dlq_fkey FOREIGN KEY (dead_letter) REFERENCES pgboss.queue(name) ON DELETE RESTRICT DEFERRABLE INITIALLY DEFERRED;
 ALTER TABLE ONLY pgboss.jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c
     ADD CONSTRAINT dlq_fkey FOREIGN KEY (dead_letter) REFERENCES pgboss.queue(name) ON DELETE RESTRICT DEFERRABLE INITIALLY DEFERRED;
 ALTER TABLE ONLY pgboss.j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca
@@ -882,6 +921,8 @@ ALTER TABLE ONLY pgboss.j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fc
 ALTER TABLE ONLY pgboss.j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c
     ADD CONSTRAINT q_fkey FOREIGN KEY (name) REFERENCES pgboss.queue(name) ON DELETE RESTRICT DEFERRABLE INITIALLY DEFERRED;
 ALTER TABLE ONLY pgboss.jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784
+    ADD CONSTRAINT q_fkey FOREIGN KEY (name) REFERENCES pgboss.queue(name) ON DELETE RESTRICT DEFERRABLE INITIALLY DEFERRED;
+ALTER TABLE ONLY pgboss.jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c
     ADD CONSTRAINT q_fkey FOREIGN KEY (name) REFERENCES pgboss.queue(name) ON DELETE RESTRICT DEFERRABLE INITIALLY DEFERRED;
 ALTER TABLE ONLY pgboss.jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c
     ADD CONSTRAINT q_fkey FOREIGN KEY (name) REFERENCES pgboss.queue(name) ON DELETE RESTRICT DEFERRABLE INITIALLY DEFERRED;

@@ -1,0 +1,91 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { newSpot } from "../../e2e/support/client.js";
+import { eventually } from "../../e2e/support/processes.js";
+import { sql } from "../config/database.js";
+import { QUEUES, dueJobs } from "../gateways/jobs.js";
+import { textDecision } from "../services/approvals.js";
+import { startTestServer } from "./support/server.js";
+
+const app = await startTestServer({ LOG_LEVEL: "silent" });
+const operator = await app.operator();
+
+const applicant = () => app.provider(newSpot(), { approved: false });
+
+const decide = ({ id }, decision, reason) =>
+	operator.post(`/operator/providers/${id}/${decision}`, reason && { reason });
+
+/** Waits until every decision's job is done, or has been put off for a retry. */
+const jobsAtRest = () =>
+	eventually("the jobs to rest", async () => {
+		dueJobs.emit(QUEUES.decision);
+		const due = await sql(
+			"SELECT id FROM pgboss.job WHERE name = $1 AND start_after <= now()",
+			[QUEUES.decision],
+		);
+		return due.length === 0;
+	});
+
+/** What followed the sign-up code. */
+const newsOf = async ({ phone }) => {
+	await jobsAtRest();
+	return (await app.texts(phone)).slice(1);
+};
+
+const duringOutage = async act => {
+	app.sms.setFaults({ fail: true });
+	await act();
+	await jobsAtRest();
+	app.sms.setFaults({});
+	await sql("UPDATE pgboss.job SET start_after = now() WHERE name = $1", [
+		QUEUES.decision,
+	]);
+};
+
+test("each decision is texted once, with no reason that only operators read", async () => {
+	const provider = await applicant();
+	let record;
+	for (const [decision, reason] of [
+		["turn-down", "Send <b>proof</b> & 100% of it"],
+		["approve", "Insurance seen"],
+		["suspend"],
+		["reinstate", "Licence renewed"],
+	]) {
+		await decide(provider, decision, reason);
+		record = await decide(provider, decision, reason);
+		await jobsAtRest();
+	}
+	await textDecision(record.actions.at(-1).id);
+
+	assert.deepEqual(await newsOf(provider), [
+		"Roadside: profile not approved. Edit it in the app and submit it again. Reason: Send <b>proof</b> & 100% of it",
+		"Roadside: you are approved. Go Available in the app to get requests.",
+		"Roadside: account suspended. Customers cannot see you.",
+		"Roadside: you are reinstated, and can take requests again.",
+	]);
+});
+
+test("a long reason cannot hide the decision", async () => {
+	const provider = await applicant();
+	await decide(provider, "suspend", "Лицензия 🚚 ".repeat(20));
+	const [text] = await newsOf(provider);
+	assert.match(text, /^Roadside: account suspended: Лицензия 🚚 .*…$/);
+});
+
+test("after an outage a decision is texted, unless it has stopped being true", async () => {
+	const [overtaken, resubmitted] = [await applicant(), await applicant()];
+	await duringOutage(async () => {
+		await decide(overtaken, "approve");
+		await decide(overtaken, "suspend", "Licence lapsed");
+		await decide(resubmitted, "turn-down", "No prices");
+		await resubmitted.put(
+			"/provider/profile",
+			await resubmitted.get("/provider/profile"),
+		);
+	});
+
+	assert.deepEqual(await newsOf(overtaken), [
+		"Roadside: account suspended. Customers cannot see you. Reason: Licence lapsed",
+	]);
+	assert.deepEqual(await newsOf(resubmitted), []);
+});
