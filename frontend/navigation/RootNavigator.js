@@ -10,6 +10,7 @@ import { CustomerStack } from "./CustomerStack";
 import { navigationRef } from "./navigationRef";
 import { ProviderStack } from "./ProviderStack";
 import { SignedOutStack } from "./SignedOutStack";
+import { useBackButton } from "./useBackButton";
 
 const STACKS = {
 	customer: CustomerStack,
@@ -35,12 +36,14 @@ export const RootNavigator = () => {
 	const { t } = useTranslation();
 	const theme = useTheme();
 	const { status, user } = useSession();
+	const onStateChange = useBackButton();
 	useGetConfigQuery();
 
 	return (
 		<NavigationContainer
 			key={status}
 			ref={navigationRef}
+			onStateChange={onStateChange}
 			theme={navigationTheme(theme)}
 			documentTitle={{ formatter: () => t("common.appName") }}
 		>
