@@ -6,6 +6,7 @@ import { space, themedStyles, TOUCH } from "../theme";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
 import { Text } from "./Text";
+import { useClearOfToasts } from "./toastRoom";
 
 /** Has a back button unless its screen is the first in the stack. `actions` sit on the right. */
 export const Header = ({ title, subtitle, onBack, actions }) => {
@@ -16,9 +17,11 @@ export const Header = ({ title, subtitle, onBack, actions }) => {
 	const { key } = useRoute();
 	const isFirst = useNavigationState(state => state.routes[0].key === key);
 	const goBack = onBack ?? (isFirst ? null : navigation.goBack);
+	const backEnds = goBack ? space.gutter + TOUCH : 0;
+	const onLayout = useClearOfToasts(actions ? undefined : backEnds);
 
 	return (
-		<Row style={[styles.header, { paddingTop: top + space.gap }]}>
+		<Row onLayout={onLayout} style={[styles.header, { paddingTop: top + space.gap }]}>
 			{goBack && <IconButton icon="back" label={t("common.back")} onPress={goBack} />}
 			<View style={styles.words}>
 				<Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>

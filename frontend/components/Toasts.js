@@ -4,6 +4,7 @@ import Toast from "react-native-toast-message";
 import { radius, space, themedStyles, TOUCH } from "../theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
+import { useToastRoom } from "./toastRoom";
 
 /** A pill at the top for 3 seconds, also read out by screen readers. It replaces the last one. */
 export const showToast = ({
@@ -49,17 +50,32 @@ const Pill = ({ text1, text2, props: { icon, tone }, onPress }) => {
 const config = { pill: toast => toast.isVisible && <Pill {...toast} /> };
 
 export const Toasts = () => {
-	const { top } = useSafeAreaInsets();
-	return <Toast config={config} visibilityTime={3000} topOffset={top + space.gap} />;
+	const styles = useStyles();
+	const { top, left } = useToastRoom();
+	const insets = useSafeAreaInsets();
+	return (
+		<View style={[styles.stage, { top: Math.max(top, insets.top), left }]}>
+			<Toast config={config} visibilityTime={3000} topOffset={space.tight} />
+		</View>
+	);
 };
 
 const useStyles = themedStyles(({ dark, colors, tones }) => ({
+	// Clipped, so that a toast never slides across the header's buttons.
+	stage: {
+		position: "absolute",
+		right: 0,
+		bottom: 0,
+		overflow: "hidden",
+		pointerEvents: "box-none",
+	},
 	pill: {
 		flexDirection: "row",
 		alignItems: "center",
 		gap: 10,
-		maxWidth: "92%",
-		minHeight: TOUCH,
+		alignSelf: "stretch",
+		minHeight: TOUCH + space.gutter,
+		marginHorizontal: space.small,
 		paddingVertical: 10,
 		paddingLeft: space.gutter,
 		paddingRight: 20,

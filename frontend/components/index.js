@@ -34,5 +34,6 @@ export * from "./Summary";
 export * from "./Text";
 export * from "./Tick";
 export * from "./Toasts";
+export { useClearOfToasts } from "./toastRoom";
 export * from "./Touchable";
 export * from "./usePullToRefresh";

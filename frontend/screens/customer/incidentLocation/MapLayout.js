@@ -4,7 +4,7 @@ import { useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { IconBox, IconButton, Row } from "../../../components";
+import { IconBox, IconButton, Row, useClearOfToasts } from "../../../components";
 import { formatMoney } from "../../../locales/format";
 import { radius, space, themedStyles } from "../../../theme";
 import { PlaceMap } from "../../shared/PlaceMap";
@@ -41,6 +41,7 @@ export const MapLayout = ({ pin, heading, camera, sheetRef, onType, ...listProps
 	const navigation = useNavigation();
 	const { top } = useSafeAreaInsets();
 	const [height, setHeight] = useState(useWindowDimensions().height);
+	const onBarLayout = useClearOfToasts();
 	const rowsRef = useRef(null);
 	const [chosenId, setChosenId] = useState(null);
 	const [topId, setTopId] = useState(null);
@@ -73,7 +74,11 @@ export const MapLayout = ({ pin, heading, camera, sheetRef, onType, ...listProps
 				layout.height && setHeight(layout.height)
 			}
 		>
-			<Row gap={space.small} style={[styles.bar, { top: top + space.gap }]}>
+			<Row
+				gap={space.small}
+				onLayout={onBarLayout}
+				style={[styles.bar, { top: top + space.gap }]}
+			>
 				<IconButton
 					icon="back"
 					variant="floating"
