@@ -6,6 +6,7 @@ import { reloadDashboard } from "../../store/provider";
 import { AccountButton } from "./AccountButton";
 import { StatusCard } from "./availability/StatusCard";
 import { Figures } from "./dashboard/Figures";
+import { Prospects } from "./dashboard/Prospects";
 import { SubmittedProfile } from "./dashboard/SubmittedProfile";
 import { useApprovalToast, useResumeJob } from "./dashboard/useDashboardNews";
 import { Work } from "./dashboard/Work";
@@ -51,8 +52,9 @@ export const DashboardScreen = ({ navigation }) => {
 							<SubmittedProfile profile={profile} onEdit={editProfile} />
 						) : (
 							<>
-								<Figures profile={profile} />
 								<Work {...duty} />
+								<Figures profile={profile} />
+								<Prospects {...duty} />
 							</>
 						)}
 					</>
