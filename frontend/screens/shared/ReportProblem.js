@@ -1,26 +1,14 @@
 import { BUSY_STATUSES, reasonSchema } from "@roadside/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner, Button, ConfirmDialog, Input } from "../../components";
+import { Button, ConfirmDialog, Input } from "../../components";
 import { useForm } from "../../hooks/useForm";
 import { useSession } from "../../hooks/useSession";
 import { useReportProblemMutation } from "../../store/requests";
 
 const REPORTABLE = [...BUSY_STATUSES, "completed"];
 
-const CaseNotice = ({ status, kind, note }) => {
-	const { t } = useTranslation();
-	return (
-		<Banner
-			icon="flag"
-			tone={status === "open" ? "amber" : "blue"}
-			title={t(`request.case.${status}.title`)}
-			message={note ?? t(`request.case.${status}.message`, { context: kind })}
-		/>
-	);
-};
-
-/** Lets either party open a case with the operator, and shows what became of it. */
+/** Lets either party open a case with the operator. */
 export const ReportProblem = ({ request }) => {
 	const { t } = useTranslation();
 	const { user } = useSession();
@@ -40,7 +28,6 @@ export const ReportProblem = ({ request }) => {
 
 	return (
 		<>
-			{request.case && <CaseNotice {...request.case} />}
 			{canReport && (
 				<Button
 					variant="quiet"

@@ -38,6 +38,7 @@ export const AddressCard = ({ pin, onPress, style }) => {
 		? (pin.address ?? formatCoordinates(pin.point))
 		: t(pin.failure ? "search.noPin" : "search.findingYou");
 	const [, place = line, plusCode] = /^(.*) \((\S+\+\S*)\)$/.exec(line) ?? [];
+	const roomForCode = !narrow && !pin.rough && !pin.atIncident;
 
 	return (
 		<Card
@@ -59,7 +60,7 @@ export const AddressCard = ({ pin, onPress, style }) => {
 							style={styles.words}
 						>
 							{words}
-							{plusCode && !pin.rough && !narrow && (
+							{plusCode && roomForCode && (
 								<Text variant="caption" tone="muted" maxFontSizeMultiplier={LARGEST_TEXT}>
 									{` · ${plusCode}`}
 								</Text>

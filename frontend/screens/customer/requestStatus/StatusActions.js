@@ -1,62 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { BUSY_STATUSES, canMove, unservedCause } from "@roadside/rules";
-import { useState } from "react";
+import { canMove, unservedCause } from "@roadside/rules";
 import { useTranslation } from "react-i18next";
-import { Button, ConfirmDialog, ErrorBanner, showToast, Text } from "../../../components";
-import { formatMoney } from "../../../locales/format";
+import { Button, ErrorBanner, Text } from "../../../components";
 import {
-	useCancelRequestMutation,
 	useConfirmArrivalMutation,
 	useGetIncidentRequestsQuery,
 } from "../../../store/requests";
 import { searchAgainFor } from "../orders";
-
-/** Cancels, or once the job is accepted asks the operator to. */
-const Cancel = ({ request }) => {
-	const { t } = useTranslation();
-	const [asking, setAsking] = useState(false);
-	const [cancel, { isLoading, error, reset }] = useCancelRequestMutation();
-	const close = () => {
-		setAsking(false);
-		reset();
-	};
-	const send = async () => {
-		const { data } = await cancel({ requestId: request.id });
-		if (!data) return;
-		close();
-		if (!data.cancelledAt)
-			showToast({ icon: "flag", tone: "amber", title: t("request.cancel.asked") });
-	};
-
-	const busy = BUSY_STATUSES.includes(request.status);
-	const asked = request.case?.status === "open" && request.case.kind === "cancellation";
-	if (busy ? asked : !canMove("customer", request.status, "cancelled")) return null;
-	const context = busy ? "busy" : undefined;
-	return (
-		<>
-			<Button
-				variant="quiet"
-				title={t("request.cancel.action", { context })}
-				onPress={() => setAsking(true)}
-			/>
-			<ConfirmDialog
-				danger
-				visible={asking}
-				title={t("request.cancel.title", { context })}
-				message={t(request.paidAt ? "request.cancel.paid" : "request.cancel.unpaid", {
-					context,
-					price: formatMoney(request.price, request.currency),
-				})}
-				confirmTitle={t("request.cancel.confirm", { context })}
-				cancelTitle={t("request.cancel.keep")}
-				loading={isLoading}
-				error={error}
-				onConfirm={send}
-				onCancel={close}
-			/>
-		</>
-	);
-};
+import { CancelRequest } from "./CancelRequest";
 
 const ConfirmArrival = ({ request }) => {
 	const { t } = useTranslation();
@@ -122,20 +73,17 @@ export const StatusActions = ({ request }) => {
 	}
 	if (request.arrivedAt) {
 		return (
-			<>
-				<Cancel request={request} />
-				<Button
-					variant="secondary"
-					title={t("request.home")}
-					onPress={() => navigation.popTo("Home")}
-				/>
-			</>
+			<Button
+				variant="secondary"
+				title={t("request.home")}
+				onPress={() => navigation.popTo("Home")}
+			/>
 		);
 	}
 	// Cancel sits above, so that an acceptance moves no other button under the finger.
 	return (
 		<>
-			<Cancel request={request} />
+			{!request.acceptedAt && <CancelRequest request={request} />}
 			{request.paidAt && <ConfirmArrival request={request} />}
 			{!request.paidAt && request.paymentState !== "processing" && (
 				<Button

@@ -21,6 +21,7 @@ import {
 	formatVehicle,
 } from "../../../locales/format";
 import { space } from "../../../theme";
+import { CaseNotice } from "../../shared/CaseNotice";
 import { ReportProblem } from "../../shared/ReportProblem";
 import { Quote } from "../Quote";
 
@@ -70,6 +71,7 @@ export const Outcome = ({ request, query }) => {
 					{t(`provider.outcome.${outcome}.hint`, words)}
 				</Text>
 			</View>
+			<CaseNotice request={request} />
 			<Card>
 				<Summary
 					{...PROBLEM_EMBLEMS[incident.problemType]}
