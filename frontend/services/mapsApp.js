@@ -1,10 +1,8 @@
 import { Linking, Platform } from "react-native";
+import { mapsLink } from "./mapsLink";
 
-/** Hands a point to the device's own maps app. Rejects when the device has none. */
-export const openInMapsApp = ({ lat, lng }) => {
-	const point = `${lat.toFixed(6)},${lng.toFixed(6)}`;
-	// Without `q`, Android's maps apps centre on the point but drop no pin to drive to.
-	return Linking.openURL(
-		Platform.OS === "ios" ? `maps://?daddr=${point}&dirflg=d` : `geo:${point}?q=${point}`,
-	);
+/** Hands a point to the device's own maps app. Resolves to "opened", or rejects if it has none. */
+export const handOff = async point => {
+	await Linking.openURL(mapsLink(Platform.OS, point));
+	return "opened";
 };

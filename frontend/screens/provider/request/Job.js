@@ -1,4 +1,3 @@
-import { formatCoordinates } from "@roadside/rules";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Divider } from "react-native-paper";
@@ -8,16 +7,16 @@ import {
 	ErrorBanner,
 	QueryBanner,
 	Screen,
-	showToast,
 	StatusChip,
 	Summary,
 } from "../../../components";
 import { formatMoney, formatTime } from "../../../locales/format";
-import { openInMapsApp } from "../../../services/mapsApp";
 import { useCompleteRequestMutation } from "../../../store/requests";
 import { CallButton } from "../../shared/CallButton";
+import { CaseNotice } from "../../shared/CaseNotice";
 import { ReportProblem } from "../../shared/ReportProblem";
 import { HeartbeatTrouble } from "../availability/HeartbeatTrouble";
+import { NavigateButton } from "./NavigateButton";
 import { PlaceCard } from "./PlaceCard";
 import { RequestSummary } from "./RequestSummary";
 import { VehicleFacts } from "./VehicleFacts";
@@ -36,16 +35,6 @@ export const Job = ({ request, query }) => {
 		name: customer.firstName,
 		net: formatMoney(request.providerNet, request.currency),
 	};
-
-	const navigate = () =>
-		openInMapsApp(incident).catch(() =>
-			showToast({
-				icon: "alert",
-				tone: "amber",
-				title: t("provider.job.noMapsApp"),
-				message: formatCoordinates(incident),
-			}),
-		);
 
 	return (
 		<Screen
@@ -75,17 +64,8 @@ export const Job = ({ request, query }) => {
 		>
 			{!completing.error && <QueryBanner query={query} />}
 			<HeartbeatTrouble />
-			<PlaceCard
-				request={request}
-				action={
-					<Button
-						compact
-						icon="navigate"
-						title={t("provider.job.navigate")}
-						onPress={navigate}
-					/>
-				}
-			/>
+			<CaseNotice request={request} />
+			<PlaceCard request={request} action={<NavigateButton point={incident} />} />
 			<Card>
 				<Summary
 					icon="person"
