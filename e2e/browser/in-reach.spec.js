@@ -61,7 +61,7 @@ test("a provider sees a new request and the header's buttons, then can navigate 
 	await openApp(page, provider, { spot: provider.spot });
 	await expect(text(page, "No requests yet")).toBeVisible();
 	const covered = await watchToast(page, ["Profile", "Account"]);
-	await scenes.requestAt("paid", customer, provider, spot);
+	await scenes.pay(customer, await scenes.book(customer, provider, spot));
 	expect(await covered()).toEqual([]);
 	const card = page.getByRole("button", { name: /You earn.*Answer/ });
 	await expect(card).toBeInViewport({ ratio: 0.75 });
