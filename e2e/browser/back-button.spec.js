@@ -1,5 +1,5 @@
-import { expect, heading, openApp, test } from "./support/fixtures.js";
-import { chooseHelp, meet, payButton } from "./support/requests.js";
+import { button, expect, heading, openApp, test } from "./support/fixtures.js";
+import { meet, payButton } from "./support/requests.js";
 
 /** Presses the browser's Back, once the app is ready to catch it. */
 const pressBack = async page => {
@@ -7,16 +7,24 @@ const pressBack = async page => {
 	await page.evaluate(() => history.back());
 };
 
-test("the browser's Back closes checkout, goes back a screen, and pays nothing twice", async ({
+test("a second try sends the note on screen, and the browser's Back leaves it unpaid", async ({
 	page,
 	scenes,
 }) => {
 	const { customer, spot } = await meet(scenes);
+	const refuser = await scenes.provider(spot, { businessName: "Full Up" });
+	const first = await scenes.requestAt("paid", customer, refuser, { note: "Northbound" });
+	await refuser.post(`/requests/${first.id}/refuse`);
+	await scenes.until(customer, first, "refunded");
+	await customer.patch(`/incidents/${first.incidentId}`, { note: "Southbound" });
+
 	await openApp(page, customer, { spot });
-	await chooseHelp(page);
+	await button(page, "Choose another provider").click();
+	await page.getByRole("button", { name: /^Ridge Road Towing/ }).click();
 	await payButton(page).click();
 	await expect(page.getByRole("dialog", { name: "Secure checkout" })).toBeVisible();
 	const [request] = (await customer.get("/requests")).items;
+	expect(request.incident).toMatchObject({ id: first.incidentId, note: "Northbound" });
 
 	await pressBack(page);
 	await expect(page.getByRole("dialog")).toBeHidden();
@@ -39,5 +47,5 @@ test("the browser's Back closes checkout, goes back a screen, and pays nothing t
 	expect(items.filter(({ requestId }) => requestId === request.id)).toMatchObject([
 		{ charged: 0 },
 	]);
-	expect((await customer.get("/requests")).items).toHaveLength(1);
+	expect((await customer.get("/requests")).items).toHaveLength(2);
 });
