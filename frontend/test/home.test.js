@@ -138,7 +138,7 @@ test("a completed job waits on Home for its rating", async () => {
 	await tap(/^5 /, "radio");
 	await tap("Send rating");
 	await waitForRoute("Home");
-	await waitFor(() => expect(screen.queryByText("All done")).toBeNull());
+	await waitFor(() => expect(screen.queryByText("All done")).not.toBeOnTheScreen());
 });
 
 test("a screen that crashes offers a fresh start", async () => {

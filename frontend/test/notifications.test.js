@@ -145,7 +145,9 @@ describe("a customer", () => {
 		await setAppState("background");
 		tray.permission = "granted";
 		await setAppState("active");
-		await waitFor(() => expect(screen.queryByText("Notifications are off")).toBeNull());
+		await waitFor(() =>
+			expect(screen.queryByText("Notifications are off")).not.toBeOnTheScreen(),
+		);
 	});
 });
 

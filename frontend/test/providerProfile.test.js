@@ -116,7 +116,7 @@ test("a provider who was turned down sees why, resubmits, and notices approval",
 	await operator.post(`${path}/approve`);
 	await setAppState("active");
 	await screen.findByRole("switch", { name: "Available" });
-	expect(screen.getByText("You are approved")).toBeOnTheScreen();
+	expect(await screen.findByText("You are approved")).toBeOnTheScreen();
 });
 
 test("editing prices keeps approval, and an emptied price is no longer served", async () => {
@@ -142,5 +142,5 @@ test("a Dashboard that cannot load offers Retry", async () => {
 	restore();
 	await tap("Retry");
 	await screen.findByText("Customers can see you");
-	await waitFor(() => expect(screen.queryByText(/No connection/)).toBeNull());
+	await waitFor(() => expect(screen.queryByText(/No connection/)).not.toBeOnTheScreen());
 });

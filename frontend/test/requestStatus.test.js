@@ -127,7 +127,7 @@ test("an arrival that cannot be sent shows one banner, which leaves with the out
 	expect(screen.getAllByText(/No connection/)).toHaveLength(1);
 
 	await restore();
-	await waitFor(() => expect(screen.queryByText(/No connection/)).toBeNull());
+	await waitFor(() => expect(screen.queryByText(/No connection/)).not.toBeOnTheScreen());
 	await tap(ARRIVED.name);
 	await screen.findByText("Help is here");
 });

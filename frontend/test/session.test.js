@@ -53,7 +53,7 @@ test("a cold start with no signal reaches Home and Vehicles, and nothing else", 
 
 	await restoreSignal();
 	await screen.findByText("Ridge Road Towing");
-	await waitFor(() => expect(screen.queryByText(/No connection/)).toBeNull());
+	await waitFor(() => expect(screen.queryByText(/No connection/)).not.toBeOnTheScreen());
 });
 
 test("a damaged offline copy is ignored", async () => {
