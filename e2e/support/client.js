@@ -1,6 +1,9 @@
 import { randomInt } from "node:crypto";
 import { callApi } from "../../trial/client.js";
 import { eventually } from "./processes.js";
+import { newSpot } from "./spots.js";
+
+export { newSpot };
 
 export const PASSWORD = "a test password";
 
@@ -14,12 +17,6 @@ export const CAR = {
 
 /** A number that no other test will draw. */
 export const newPhone = () => `+1${randomInt(2_002_000_000, 9_999_999_999)}`;
-
-/** A spot that is almost surely more than 50 km from that of any other test. */
-export const newSpot = () => ({
-	lat: randomInt(-5500, 6500) / 100,
-	lng: randomInt(-17_900, 17_900) / 100,
-});
 
 /** A caller of the API at `url`. Each call gives the body, or throws with `status` and `code`. */
 export const callerAt = (url, token) => {
