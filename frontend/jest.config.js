@@ -1,5 +1,6 @@
 /* global __dirname */
 const { readdirSync } = require("node:fs");
+const { availableParallelism } = require("node:os");
 
 // Packages that ship only ES modules or JSX for React Native.
 const UNTRANSPILED = [
@@ -45,5 +46,7 @@ module.exports = {
 	projects: ["ios", "android"].map(project),
 	globalSetup: "<rootDir>/test/support/startBackend.mjs",
 	globalTeardown: "<rootDir>/test/support/stopBackend.mjs",
+	// By default jest leaves a core unused, which on two cores is half the machine.
+	maxWorkers: Math.min(availableParallelism(), 4),
 	testTimeout: 90_000,
 };

@@ -15,6 +15,7 @@ import {
 	waitForCall,
 	waitForRoute,
 } from "./support";
+import { passTime } from "./support/provider";
 
 const PAY = "Pay $100.00";
 const PAY_CALL = /^POST .*\/pay$/;
@@ -154,6 +155,7 @@ test("when Pay never reached the server, it says so after checking", async () =>
 	const reconnect = server.unreachable(PAY_CALL);
 	await tap(PAY);
 	await screen.findByRole("button", { name: "Confirming payment" });
+	passTime(10_000);
 	await screen.findByText("The payment did not go through");
 
 	reconnect();

@@ -48,6 +48,8 @@ export const startFakeServer = async backendUrl => {
 	const server = createServer((request, response) =>
 		(switchFor(request)?.handle ?? pass)(request, response),
 	);
+	// On a busy event loop, an idle connection would be closed just as the app uses it again.
+	server.keepAliveTimeout = 0;
 	server.on("upgrade", (request, socket) => {
 		if (switchFor(request)) return socket.destroy();
 		const onward = connect(port, host);
