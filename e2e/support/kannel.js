@@ -55,7 +55,10 @@ export const startKannel = async () => {
 		);
 		return child;
 	};
-	await start("bearerbox", ["kannel.conf"], status => status.includes("Status: running"));
+	// It says that it is running before it has opened the carrier's port.
+	await start("bearerbox", ["kannel.conf"], status =>
+		/Status: running[^]*FAKE/.test(status),
+	);
 	const carrier = await start(
 		"fakesmsc",
 		["-H", HOST, "-r", String(carrierPort), "-m", "0", "1 2 text unused"],

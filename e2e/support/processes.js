@@ -1,7 +1,8 @@
 import { spawn } from "node:child_process";
+import { randomInt } from "node:crypto";
 import { once } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
-import getPort from "get-port";
+import getPort, { portNumbers } from "get-port";
 
 const KEPT_OUTPUT = 200_000;
 const running = new Map();
@@ -10,7 +11,12 @@ process.on("exit", () => {
 	for (const [child, signal] of running) child.kill(signal);
 });
 
-export const freePort = () => getPort({ host: "127.0.0.1" });
+/**
+ * A port that stays free until it is used, also across a restart: it lies below those that the
+ * system hands to a `listen(0)` or an outgoing connection.
+ */
+export const freePort = () =>
+	getPort({ host: "127.0.0.1", port: portNumbers(randomInt(11_000, 32_000), 32_767) });
 
 /** Polls until `check` gives something truthy, and gives that. A throw counts as not yet. */
 export const eventually = async (what, check, { timeoutMs = 60_000 } = {}) => {

@@ -6,7 +6,7 @@ import { ROOT } from "../../scripts/setup/shell.js";
 import { scratchFolder } from "../../trial/test/support.js";
 import { bookNamed } from "../../trial/test/visitor.js";
 import { createScenes } from "../support/client.js";
-import { launch, run } from "../support/processes.js";
+import { freePort, launch, run } from "../support/processes.js";
 
 const PARIS = { lat: 48.8566, lng: 2.3522 };
 
@@ -42,7 +42,10 @@ before(async () => {
 	shipped = filesOf(installed);
 
 	const command = join(home, "node_modules", ".bin", "roadside");
-	trial = launch(command, ["trial"], { cwd: home, env: { PATH: env.PATH, PORT: "0" } });
+	trial = launch(command, ["trial"], {
+		cwd: home,
+		env: { PATH: env.PATH, PORT: String(await freePort()) },
+	});
 	[, url] = await trial.until(() => /Open (\S+)\/\n/.exec(trial.output()));
 });
 after(() => trial?.end());

@@ -2,8 +2,9 @@ import assert from "node:assert/strict";
 import { get } from "node:http";
 import { after, before, test } from "node:test";
 import { distanceBetween } from "#rules";
+import { cheapenHashes } from "../../e2e/support/cheapHashes.js";
 import { callerAt, createScenes } from "../../e2e/support/client.js";
-import { eventually } from "../../e2e/support/processes.js";
+import { eventually, freePort } from "../../e2e/support/processes.js";
 import { startTrial } from "../index.js";
 import { press } from "./support.js";
 import { bookNamed, dataFolder, search } from "./visitor.js";
@@ -11,7 +12,12 @@ import { bookNamed, dataFolder, search } from "./visitor.js";
 let trial;
 let scenes;
 before(async () => {
-	const env = { PORT: "0", DATA_DIR: await dataFolder(), RATE_LIMIT_SCALE: "100" };
+	cheapenHashes();
+	const env = {
+		PORT: String(await freePort()),
+		DATA_DIR: await dataFolder(),
+		RATE_LIMIT_SCALE: "100",
+	};
 	trial = await startTrial(env, { paceMs: 50 });
 	scenes = createScenes({ url: trial.url, operator: trial.accounts.operator });
 });

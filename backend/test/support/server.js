@@ -1,10 +1,14 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after } from "node:test";
+import { cheapenHashes } from "../../../e2e/support/cheapHashes.js";
 import { PASSWORD, createScenes, newPhone } from "../../../e2e/support/client.js";
 import { query } from "../../../e2e/support/postgres.js";
+import { freePort } from "../../../e2e/support/processes.js";
 import { startStack } from "../../../trial/stack.js";
 import { registerOperator } from "../../commands.js";
+
+cheapenHashes();
 
 /** A database of its own on the server in TEST_DATABASE_URL, or nothing for an embedded one. */
 const newDatabaseUrl = async () => {
@@ -20,6 +24,7 @@ const newDatabaseUrl = async () => {
 export const startTestServer = async env => {
 	const stack = await startStack({
 		DATABASE_URL: await newDatabaseUrl(),
+		PORT: String(await freePort()),
 		RATE_LIMIT_SCALE: "1000",
 		LOG_LEVEL: "error",
 		...env,

@@ -1,9 +1,14 @@
 // The backend for the app's tests, in a process of its own. It ends when its parent does.
 import { registerOperator } from "../../../backend/commands.js";
 import { startStack } from "../../../trial/stack.js";
+import { cheapenHashes } from "../../support/cheapHashes.js";
+import { freePort } from "../../support/processes.js";
 import { OPERATOR } from "./operator.js";
 
+cheapenHashes();
+
 const stack = await startStack({
+	PORT: String(await freePort()),
 	TRIAL_FLEET: "0",
 	RATE_LIMIT_SCALE: "10000",
 	LOG_LEVEL: "error",
