@@ -1,9 +1,9 @@
-import { AxeBuilder } from "@axe-core/playwright";
 import { test as base, expect } from "@playwright/test";
 import { createScenes } from "../../support/client.js";
 import { startBackend } from "./backend.js";
 import { OPERATOR } from "./operator.js";
 
+export { expectAccessible } from "./accessibility.js";
 export { expect, OPERATOR };
 
 const APP = "/app/";
@@ -42,60 +42,6 @@ export const text = (page, words) => page.getByText(words).filter({ visible: tru
 export const fill = async (page, values) => {
 	for (const [label, value] of Object.entries(values))
 		await field(page, label).fill(value);
-};
-
-// Colours are judged as drawn, so a fade must have ended. A pulse never does.
-const fadesEnded = page =>
-	page.waitForFunction(() =>
-		document
-			.getAnimations()
-			.every(
-				({ playState, effect }) =>
-					playState !== "running" || effect.getTiming().iterations === Infinity,
-			),
-	);
-
-// A screen that missed the switch would have axe judge the same theme twice.
-const expectTheme = (page, colorScheme) => {
-	const themesOf = headings =>
-		headings.map(element => {
-			const [red, green, blue] = getComputedStyle(element)
-				.color.match(/\d+/g)
-				.map(Number);
-			return red + green + blue > 3 * 128 ? "dark" : "light";
-		});
-	const strays = async () =>
-		(await page.getByRole("heading").evaluateAll(themesOf)).filter(
-			theme => theme !== colorScheme,
-		);
-	return expect.poll(strays, `headings in the ${colorScheme} theme`).toEqual([]);
-};
-
-/**
- * Fails on any serious or critical finding of axe, in the dark theme or the light. When SHOTS
- * names a folder, it also saves a picture of each under `name`.
- */
-export const expectAccessible = async (page, name) => {
-	await page.bringToFront();
-	for (const colorScheme of ["dark", "light"]) {
-		await page.emulateMedia({ colorScheme });
-		await page.evaluate(
-			() =>
-				new Promise(drawn => requestAnimationFrame(() => requestAnimationFrame(drawn))),
-		);
-		await expectTheme(page, colorScheme);
-		await fadesEnded(page);
-		if (name && process.env.SHOTS) {
-			await page.screenshot({ path: `${process.env.SHOTS}/${name}-${colorScheme}.png` });
-		}
-		const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-		const findings = violations
-			.filter(({ impact }) => ["serious", "critical"].includes(impact))
-			.flatMap(({ id, nodes }) =>
-				nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
-			);
-		expect(findings, `axe, ${colorScheme} theme`).toEqual([]);
-	}
 };
 
 /** Playwright's `test`, on a backend of this worker's own. A page's uncaught error fails it. */
