@@ -16,6 +16,7 @@ import {
 	step,
 	toast,
 } from "./support/requests.js";
+import { recordToasts } from "./support/toasts.js";
 
 test("Check 5: Payment failure", async ({ page, scenes }) => {
 	const { customer, provider, spot } = await meet(scenes);
@@ -33,23 +34,20 @@ test("Check 5: Payment failure", async ({ page, scenes }) => {
 });
 
 test("Check 6: Acceptance flow", async ({ page, context, scenes }) => {
+	const toasts = await recordToasts(page);
 	const { provider } = await openPaidRequest(page, scenes);
 	await expect(button(page, "Provider has arrived")).toBeDisabled();
 	await expectAccessible(page, "status-paid");
 
 	const cab = await context.newPage();
-	await Promise.all([
-		expect(toast(page, "Request received")).toBeVisible({ timeout: 60_000 }),
-		openApp(cab, provider, { spot: provider.spot }),
-	]);
+	await openApp(cab, provider, { spot: provider.spot });
+	await expect.poll(toasts.titles).toContain("Request received");
 	await cab.getByRole("button", { name: /Flat tyre/ }).click();
 	await expect(step(page, "Received")).toBeVisible();
 	await expect(step(page, "Accepted")).toHaveCount(0);
 
-	await Promise.all([
-		expect(toast(page, "Request accepted")).toBeVisible({ timeout: 60_000 }),
-		button(cab, "Accept").click(),
-	]);
+	await button(cab, "Accept").click();
+	await expect.poll(toasts.titles).toContain("Request accepted");
 	await expect(step(page, "Accepted")).toBeVisible();
 	await expect(text(page, "8.0 km from you")).toBeVisible();
 	await expect(button(page, "Call Ridge Road Towing")).toBeVisible();
@@ -58,11 +56,12 @@ test("Check 6: Acceptance flow", async ({ page, context, scenes }) => {
 });
 
 test("Check 7: Refusal", async ({ page, scenes }) => {
+	const toasts = await recordToasts(page);
 	const { customer, provider, request, answer } = await openPaidRequest(page, scenes);
 	await scenes.provider(provider.spot, { businessName: "Valley Garage" });
 	await answer("refuse", { reason: "too_far" });
 
-	await expect(toast(page, "Request refused")).toContainText("Too far away");
+	await expect.poll(() => toasts.messageOf("Request refused")).toContain("Too far away");
 	await expect(step(page, "Refunded")).toBeVisible();
 	await expect(text(page, "$100.00 refunded")).toBeVisible();
 	expect((await customer.get(`/requests/${request.id}`)).status).toBe("refunded");
@@ -77,19 +76,19 @@ test("Check 7: Refusal", async ({ page, scenes }) => {
 	expect(items.map(({ status }) => status)).toEqual(["paid", "refunded"]);
 });
 
-const hurried = test.extend({
-	backendEnv: [{ ANSWER_TIMEOUT_SECONDS: "6" }, { scope: "worker", option: true }],
-});
-
-hurried("Check 8: Timeout", async ({ page, scenes }) => {
+test("Check 8: Timeout", async ({ page, scenes }) => {
+	const toasts = await recordToasts(page);
 	const { customer, provider } = await meet(scenes);
 	await openApp(page, customer, { spot: provider.spot });
 	await chooseHelp(page);
 	await payButton(page).click();
 	await checkoutButton(page, "Approve").click();
-	await expect(page.getByRole("timer")).toContainText(/0:0\d/);
+	await expect(page.getByRole("timer")).toContainText(/[34]:\d\d/);
 
-	await expect(toast(page, "Request expired")).toBeVisible({ timeout: 30_000 });
+	const [{ id }] = (await customer.get("/requests")).items;
+	await scenes.anyone.post(`/test/requests/${id}/outlast-answer`);
+
+	await expect.poll(toasts.titles).toContain("Request expired");
 	await expect(heading(page, "No answer in time")).toBeVisible();
 	await expect(step(page, "Refunded")).toBeVisible();
 	await expect(page.getByRole("listitem")).toHaveText([/^Paid/, /^Expired/, /^Refunded/]);

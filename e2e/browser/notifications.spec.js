@@ -1,3 +1,4 @@
+import { installClock, passTime } from "./support/clock.js";
 import {
 	button,
 	expect,
@@ -7,7 +8,8 @@ import {
 	test,
 	text,
 } from "./support/fixtures.js";
-import { openPaidRequest, step, toast } from "./support/requests.js";
+import { openPaidRequest, step } from "./support/requests.js";
+import { recordToasts } from "./support/toasts.js";
 
 const POLL_MS = 15_000;
 
@@ -17,23 +19,6 @@ const setPermission = (page, permission) =>
 		Object.defineProperty(Notification, "permission", { get: () => value });
 	}, permission);
 
-/** Gives the titles of the toasts shown so far, across reloads. */
-const recordToasts = async page => {
-	const titles = [];
-	await page.exposeFunction("sawToast", title => titles.push(title));
-	await page.addInitScript(() => {
-		let last;
-		new MutationObserver(() => {
-			const title = [...document.querySelectorAll("[role=alert] [dir]")]
-				.map(node => node.textContent)
-				.find(words => words.startsWith("Request "));
-			if (title && title !== last) window.sawToast(title);
-			last = title;
-		}).observe(document, { subtree: true, childList: true, characterData: true });
-	});
-	return titles;
-};
-
 const expectAllRead = person =>
 	expect
 		.poll(async () => (await person.get("/notifications?unread=true")).items)
@@ -42,15 +27,15 @@ const expectAllRead = person =>
 test("with the socket blocked, the answer comes by polling", async ({ page, scenes }) => {
 	await setPermission(page, "granted");
 	await page.routeWebSocket(/socket\.io/, socket => socket.close());
-	await page.clock.install();
+	await installClock(page);
 	const toasts = await recordToasts(page);
 	const { customer, answer } = await openPaidRequest(page, scenes);
 	await answer("accept");
 
-	await page.clock.fastForward(POLL_MS);
+	await passTime(page, POLL_MS);
 	await expect(step(page, "Accepted")).toBeVisible();
 	await expectAllRead(customer);
-	expect(toasts).toEqual(["Request received", "Request accepted"]);
+	await expect.poll(toasts.titles).toEqual(["Request received", "Request accepted"]);
 });
 
 test("with notifications denied, the screen says so and polls every 15 s", async ({
@@ -58,21 +43,22 @@ test("with notifications denied, the screen says so and polls every 15 s", async
 	scenes,
 }) => {
 	await setPermission(page, "denied");
-	await page.clock.install();
+	await installClock(page);
+	const toasts = await recordToasts(page);
 	const { request, answer } = await openPaidRequest(page, scenes);
 	await expect(text(page, "Notifications are off")).toBeVisible();
 	await answer("received");
-	await expect(toast(page, "Request received")).toBeVisible();
+	await expect.poll(toasts.titles).toContain("Request received");
 	await expect(step(page, "Received")).toBeVisible();
 	await expectAccessible(page, "status-received");
 
 	for (let round = 0; round < 2; round += 1) {
 		const polled = page.waitForResponse(`**/requests/${request.id}`);
-		await page.clock.fastForward(POLL_MS);
+		await passTime(page, POLL_MS);
 		await (await polled).finished();
 	}
 	await answer("accept");
-	await expect(toast(page, "Request accepted")).toBeVisible();
+	await expect.poll(toasts.titles).toContain("Request accepted");
 });
 
 test("a customer who is offline at the answer is told once, on reconnect", async ({
@@ -93,7 +79,7 @@ test("a customer who is offline at the answer is told once, on reconnect", async
 	await context.setOffline(false);
 	await expect(step(page, "Accepted")).toBeVisible();
 	await expectAllRead(customer);
-	expect(toasts).toEqual(["Request received", "Request accepted"]);
+	await expect.poll(toasts.titles).toEqual(["Request received", "Request accepted"]);
 });
 
 test("a reload mid-request reopens it, and repeats nothing", async ({ page, scenes }) => {
@@ -101,14 +87,14 @@ test("a reload mid-request reopens it, and repeats nothing", async ({ page, scen
 	const { customer, answer } = await openPaidRequest(page, scenes);
 	await page.route("**/ack", route => route.abort());
 	await answer("received");
-	await expect(toast(page, "Request received")).toBeVisible();
+	await expect.poll(toasts.titles).toContain("Request received");
 
 	await page.reload();
 	await page.unroute("**/ack");
 	await expect(step(page, "Received")).toBeVisible();
 	await answer("accept");
 	await expectAllRead(customer);
-	expect(toasts).toEqual(["Request received", "Request accepted"]);
+	await expect.poll(toasts.titles).toEqual(["Request received", "Request accepted"]);
 });
 
 test("cancelling before the answer refunds in full, and says so only when true", async ({
@@ -136,13 +122,13 @@ test("an accepted job runs through a report, arrival and completion", async ({
 	page,
 	scenes,
 }) => {
-	await page.clock.install();
+	await installClock(page);
 	const { provider, request, answer } = await openPaidRequest(page, scenes);
 	await answer("accept");
 	await expect(text(page, "8.0 km from you")).toBeVisible();
 	const { lat, lng } = request.incident;
 	await provider.post("/provider/position", { lat: lat + 0.009, lng });
-	await page.clock.fastForward(POLL_MS);
+	await passTime(page, POLL_MS);
 	await expect(text(page, "1.0 km from you")).toBeVisible();
 
 	await button(page, "Report a problem").click();

@@ -12,6 +12,7 @@ import {
 	DESKTOP,
 	card,
 	confirm,
+	expectDialogGone,
 	newJob,
 	openOffice,
 	rows,
@@ -44,6 +45,7 @@ test("a provider is turned down, approved, suspended and reinstated", async ({
 	await expect(dialog.getByRole("alert")).toHaveText("Fill this in.");
 	await expectAccessible(page, "office-dialog");
 	await button(dialog, "Go back").click();
+	await expectDialogGone(page);
 	expect(await standing()).toEqual(["pending", null]);
 
 	await confirm(page, "Turn down", "Send proof of insurance");

@@ -12,6 +12,7 @@ import {
 	DESKTOP,
 	card,
 	confirm,
+	expectDialogGone,
 	newJob,
 	openOffice,
 	rows,
@@ -34,7 +35,11 @@ test("requests are found and paged, with the filters in the address", async ({
 		await scenes.book(customer, provider);
 	await openOffice(page, "requests");
 
-	await search(page, "Phone or plate", plate.toLowerCase().replace("-", " "));
+	// The list before the search is a full page too.
+	await Promise.all([
+		page.waitForResponse(/\/operator\/requests\?search=t/),
+		search(page, "Phone or plate", plate.toLowerCase().replace("-", " ")),
+	]);
 	await expect(page).toHaveURL(/search=t/);
 	await expect(rows(page)).toHaveCount(LIMITS.pageSize);
 	await button(page, "Next page").click();
@@ -78,6 +83,7 @@ test("a disputed job is refunded, and its history tells all", async ({
 		"$100.00 goes back to the customer, and $90.00",
 	);
 	await page.keyboard.press("Escape");
+	await expectDialogGone(page);
 	await confirm(page, "Refund", "The work was unsafe");
 
 	await expect(card(page, "History").getByRole("listitem")).toHaveText([
@@ -147,9 +153,9 @@ test("a refund that keeps failing becomes a case", async ({ page, request, scene
 		await openOffice(page, `requests/${job.id}`);
 		await expect(text(page, "The refund is on its way")).toBeVisible();
 		await expect(card(page, "History")).toContainText("Too far away");
-		await expect(page.getByRole("article")).toContainText("Failed refund", {
-			timeout: 60_000,
-		});
+		for (let tries = 1; tries < 5; tries += 1)
+			await scenes.anyone.post(`/test${job.path}/retry-refund`);
+		await expect(page.getByRole("article")).toContainText("Failed refund");
 		await expect(card(page, "Money")).toContainText(/Failed \d times/);
 		await expectAccessible(page, "office-failed-refund");
 	} finally {
@@ -188,6 +194,7 @@ test("a case is settled by keyboard on a narrow window", async ({ page, scenes }
 	await press("Tab", "Tab", "Enter");
 	await expect(field(page, "Note")).toBeFocused();
 	await press("Escape");
+	await expectDialogGone(page);
 	await expect(button(page, "Dismiss")).toBeFocused();
 
 	await press("Enter");

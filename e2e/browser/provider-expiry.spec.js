@@ -7,8 +7,6 @@ import {
 	text,
 } from "./support/fixtures.js";
 
-test.use({ backendEnv: { ANSWER_TIMEOUT_SECONDS: "12" } });
-
 test("an open request withdraws itself when its time is up", async ({ page, scenes }) => {
 	const [customer, provider] = [await scenes.customer(), await scenes.provider()];
 	await openApp(page, provider, { spot: provider.spot });
@@ -17,6 +15,7 @@ test("an open request withdraws itself when its time is up", async ({ page, scen
 	const request = await scenes.requestAt("paid", customer, provider);
 	await page.getByRole("button", { name: /Flat tyre.*left/ }).click();
 	await expect(button(page, "Accept")).toBeVisible();
+	await scenes.anyone.post(`/test/requests/${request.id}/outlast-answer`);
 	await scenes.until(customer, request, "refunded");
 
 	await expect(text(page, /^The time to answer ran out/)).toBeVisible();

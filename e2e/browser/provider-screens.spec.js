@@ -1,4 +1,5 @@
 import { travelFrom } from "#rules";
+import { installClock, passTime } from "./support/clock.js";
 import {
 	button,
 	expect,
@@ -59,9 +60,9 @@ test("a provider sets up, is turned down, submits again and is approved", async 
 	const [provider, operator] = [await scenes.signUp("provider"), await scenes.operator()];
 	const decide = async (action, body) => {
 		await operator.post(`/operator/providers/${provider.id}/${action}`, body);
-		await page.clock.fastForward("00:16");
+		await passTime(page, "00:16");
 	};
-	await page.clock.install();
+	await installClock(page);
 	await openApp(page, provider, { spot: SPOT });
 	await expect(field(page, "Business name")).toBeVisible();
 	await expectFit(page, "setup");
@@ -87,7 +88,7 @@ test("a provider sets up, is turned down, submits again and is approved", async 
 	await expect(text(page, "Waiting for approval")).toBeVisible();
 	await expect(text(page, "$1,234.50")).toBeVisible();
 	await expect(available(page)).toHaveCount(0);
-	await page.clock.fastForward("00:04");
+	await passTime(page, "00:04");
 	await expectFit(page, "pending");
 
 	await decide("turn-down", { reason: "Use your registered business name." });
@@ -138,15 +139,15 @@ test("a parked browser keeps reporting, and says when it cannot", async ({
 }) => {
 	const provider = await scenes.provider();
 	const reported = () => page.waitForResponse("**/provider/position");
-	await page.clock.install();
+	await installClock(page);
 	await Promise.all([reported(), openApp(page, provider, { spot: provider.spot })]);
-	await Promise.all([reported(), page.clock.fastForward("30:00")]);
+	await Promise.all([reported(), passTime(page, "30:00")]);
 	await expect(text(page, "Customers can see you")).toBeVisible();
 
 	await page.context().setOffline(true);
 	await expect(text(page, "Your position is not updating")).toBeVisible();
 	await expectFit(page, "dashboard-offline");
-	await page.clock.fastForward("10:30");
+	await passTime(page, "10:30");
 	await expect(text(page, /had no position from you/)).toBeVisible();
 
 	await page.context().setOffline(false);
@@ -177,13 +178,13 @@ for (const [state, listed, words] of [
 	test(`a suspension reaches a provider who is ${state}`, async ({ page, scenes }) => {
 		const provider = await scenes.provider(undefined, { available: listed });
 		const operator = await scenes.operator();
-		await page.clock.install();
+		await installClock(page);
 		await page.context().grantPermissions([]);
 		await openApp(page, provider);
 		await expect(text(page, words).first()).toBeVisible();
 		const reason = "Your insurance has lapsed.";
 		await operator.post(`/operator/providers/${provider.id}/suspend`, { reason });
-		await page.clock.fastForward("00:16");
+		await passTime(page, "00:16");
 		await expect(text(page, reason)).toBeVisible();
 	});
 }
@@ -199,15 +200,19 @@ test("signing out with a job in hand warns of it", async ({ page, scenes }) => {
 });
 
 test("the map closes in as the provider nears the pin", async ({ page, scenes }) => {
-	await page.clock.install();
-	const { provider, request } = await openWithRequest(page, scenes, "accepted");
+	await installClock(page);
+	// The first report must not land after the test's own.
+	const [{ provider, request }] = await Promise.all([
+		openWithRequest(page, scenes, "accepted"),
+		page.waitForResponse("**/provider/position"),
+	]);
 	const ring = name => page.locator(".leaflet-marker-icon").getByText(name);
 	await expect(ring(/^\d+ km$/).first()).toBeVisible();
 
 	const near = travelFrom(request.incident, 240, 450);
 	await page.context().setGeolocation({ latitude: near.lat, longitude: near.lng });
 	await provider.post("/provider/position", near);
-	await page.clock.fastForward("00:16");
+	await passTime(page, "00:16");
 	await expect(ring("250 m")).toBeVisible();
 	await expectFit(page, "job-near");
 });

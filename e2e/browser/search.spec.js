@@ -1,5 +1,6 @@
 import { travelFrom } from "#rules";
 import { newSpot } from "../support/client.js";
+import { installClock, passTime } from "./support/clock.js";
 import {
 	button,
 	expect,
@@ -52,8 +53,11 @@ test("the pin is dragged, tapped into place and recentred", async ({ page, scene
 	const spot = newSpot();
 	await openSearch(page, await scenes.customer(), { spot });
 	await expect(heading(page, "No providers within 50 km")).toBeVisible();
+	await expect(pin(page)).toBeVisible();
 	await expectAccessible(page, "search-empty");
 
+	// Hovering waits until the map has come to rest.
+	await pin(page).hover();
 	const { x, y } = await pin(page).boundingBox();
 	const dragged = nextSearch(page);
 	await page.mouse.move(x + 18, y + 18);
@@ -84,7 +88,7 @@ test("a provider across the date line is drawn beside the pin", async ({
 
 test("an open list refreshes by itself, in one small call", async ({ page, scenes }) => {
 	const spot = newSpot();
-	await page.clock.install();
+	await installClock(page);
 	await openSearch(page, await scenes.customer(), { spot });
 	await expect(heading(page, "No providers within 50 km")).toBeVisible();
 	await scenes.provider(spot);
@@ -94,7 +98,7 @@ test("an open list refreshes by itself, in one small call", async ({ page, scene
 		"request",
 		request => /\/providers/.test(request.url()) && searches.push(request),
 	);
-	await page.clock.fastForward(20_000);
+	await passTime(page, 20_000);
 	await expect(rows(page)).toHaveCount(1);
 	expect(searches).toHaveLength(1);
 	expect((await searches[0].sizes()).responseBodySize).toBeLessThan(1000);

@@ -15,13 +15,16 @@ export const openOffice = async (page, path = "") => {
 	await expect(button(page, "Sign out")).toBeVisible();
 };
 
+// A dialog is hidden a frame before the office hears of it, and none can open in between.
+export const expectDialogGone = page => expect(page.locator("dialog")).toHaveCount(0);
+
 /** Presses the button `name` within `scope`, and confirms its dialog with `reason`. */
 export const confirm = async (page, name, reason, scope = page) => {
 	await button(scope, name).click();
 	const dialog = page.getByRole("dialog");
 	await dialog.getByRole("textbox").fill(reason);
 	await button(dialog, name).click();
-	await expect(dialog).toBeHidden();
+	await expectDialogGone(page);
 };
 
 export const search = async (page, label, typed) => {
