@@ -20,6 +20,10 @@ export const recheckConnection = () => {
 	NetInfo.refresh();
 };
 
+// In Chromium NetInfo follows only `navigator.connection`, which can miss these two changes.
+for (const event of ["online", "offline"])
+	globalThis.addEventListener?.(event, recheckConnection);
+
 /** Calls `listener(inFront)` as the app comes and goes. Returns the way to stop. */
 export const watchForeground = listener => {
 	const watch = AppState.addEventListener("change", state =>
