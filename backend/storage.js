@@ -1,4 +1,5 @@
-import { inTransaction, isDatabaseDown, openDatabase, sql } from "./config/database.js";
+import { isDatabaseDown, openDatabase } from "./config/connections.js";
+import { inTransaction, sql } from "./config/database.js";
 import { SettingsError } from "./config/settings.js";
 import { boss, createQueues, openJobs } from "./gateways/jobs.js";
 import { applyMigrations } from "./migrations/index.js";

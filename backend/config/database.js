@@ -1,41 +1,13 @@
 import { AsyncLocalStorage } from "node:async_hooks";
-import pg from "pg";
 import { Sequelize, Transaction } from "sequelize";
+import { sequelize, withConnection } from "./connections.js";
 import { logger } from "./logger.js";
-import { settings } from "./settings.js";
 
 // Every query joins the transaction of the code that called it. On a pool of one, a query
 // that missed its transaction would wait for ever.
 const scope = new AsyncLocalStorage();
 const current = key => scope.getStore()?.get(key);
 Sequelize.useCLS({ get: current, run: work => work(), bind: work => work });
-
-// In pipeline mode a query is sent without waiting for the answer to the one before.
-//
-// Sequelize listens for errors only a tick after it has connected. A database that stops at
-// that moment would end the process; the connection's first query reports the failure.
-class HeardClient extends pg.Client {
-	constructor(config) {
-		super({ ...config, pipeline: true });
-		this.on("error", () => {});
-	}
-}
-
-/** Set by `openDatabase`. */
-export let sequelize;
-
-export const openDatabase = () => {
-	sequelize = new Sequelize(settings.DATABASE_URL, {
-		dialectModule: { ...pg, Client: HeardClient },
-		logging: false,
-		pool: { min: 1, max: settings.DATABASE_POOL_SIZE, acquire: 10_000, idle: 300_000 },
-		dialectOptions: { keepAlive: true, idle_in_transaction_session_timeout: 30_000 },
-		define: { underscored: true, timestamps: false },
-		// An embedded database keeps one session, prepared statements and all, across connections.
-		hooks: { afterConnect: connection => connection.query("DISCARD ALL") },
-	});
-	return sequelize;
-};
 
 const memoise = compute => {
 	const known = new Map();
@@ -44,23 +16,6 @@ const memoise = compute => {
 
 const nameStatement = memoise((_text, count) => `s${count}`);
 const toKey = memoise(column => Sequelize.Utils.camelize(column));
-
-const withConnection = async work => {
-	const pool = sequelize.connectionManager;
-	const connection = await pool.getConnection();
-	try {
-		const result = await work(connection);
-		pool.releaseConnection(connection);
-		return result;
-	} catch (error) {
-		// It may be inside a transaction, ours or a script's, or it may be broken.
-		await connection.query("ROLLBACK").then(
-			() => pool.releaseConnection(connection),
-			() => pool.destroyConnection(connection),
-		);
-		throw error;
-	}
-};
 
 /**
  * Runs a node-postgres query object in the current transaction, if any. One with values is
@@ -155,9 +110,3 @@ export const batchAtCommit = write => item => {
 	const { batches } = current("pending");
 	batches.set(write, [...(batches.get(write) ?? []), item]);
 };
-
-/** Whether the database could not be reached, rather than refusing a query. */
-export const isDatabaseDown = error =>
-	error instanceof Sequelize.ConnectionError ||
-	/^(08|57P|ECONNRESET|EPIPE)/.test((error.original ?? error).code ?? "") ||
-	/^(Connection terminated|Client .* not queryable)/.test(error.message);

@@ -1,4 +1,4 @@
-import { isDatabaseDown } from "../config/database.js";
+import { isDatabaseDown } from "../config/connections.js";
 import { logger } from "../config/logger.js";
 import { ApiError, notFound } from "../errors.js";
 

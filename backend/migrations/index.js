@@ -1,7 +1,8 @@
 import { readFile } from "node:fs/promises";
 import { fileURLToPath } from "node:url";
 import { SequelizeStorage, Umzug } from "umzug";
-import { runQuery, sequelize } from "../config/database.js";
+import { sequelize } from "../config/connections.js";
+import { runQuery } from "../config/database.js";
 import { SettingsError } from "../config/settings.js";
 
 /** Applies the missing `.sql` files in name order, and gives their names. */

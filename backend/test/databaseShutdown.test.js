@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import { createServer } from "node:net";
 import { test } from "node:test";
-import { isDatabaseDown, openDatabase, sql } from "../config/database.js";
+import { isDatabaseDown, openDatabase } from "../config/connections.js";
+import { sql } from "../config/database.js";
 import { loadSettings } from "../config/settings.js";
 
 const message = (type, text) => {

@@ -1,13 +1,7 @@
 import assert from "node:assert/strict";
 import { beforeEach, test } from "node:test";
-import {
-	afterCommit,
-	goOnFrom,
-	inTransaction,
-	sequelize,
-	sql,
-	sqlOne,
-} from "../config/database.js";
+import { sequelize } from "../config/connections.js";
+import { afterCommit, goOnFrom, inTransaction, sql, sqlOne } from "../config/database.js";
 import { startTestServer } from "./support/server.js";
 
 await startTestServer();
