@@ -6,9 +6,13 @@ import { build, buildPlaces } from "./setup/build.js";
 import { install } from "./setup/install.js";
 import { node, npm, ROOT } from "./setup/shell.js";
 
-const nodeTests = (folder, atOnce = availableParallelism()) => {
+const nodeTests = folder => {
 	const files = readdirSync(join(ROOT, folder)).filter(name => name.endsWith(".test.js"));
-	const flags = ["--test", "--test-reporter=spec", `--test-concurrency=${atOnce}`];
+	const flags = [
+		"--test",
+		"--test-reporter=spec",
+		`--test-concurrency=${availableParallelism()}`,
+	];
 	node(...flags, ...files.map(name => join(folder, name)));
 };
 
@@ -19,7 +23,7 @@ const SUITES = {
 	frontend: () => npm(["test", "--workspace", "frontend"]),
 	postgres: () => node("scripts/with-postgres.js", "scripts/test.js", "backend"),
 	browser: () => build().then(() => npm(["exec", "playwright", "test"])),
-	system: () => build().then(() => nodeTests("e2e/system", 1)),
+	system: () => build().then(() => nodeTests("e2e/system")),
 };
 
 const named = process.argv.slice(2);
