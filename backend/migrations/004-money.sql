@@ -22,6 +22,8 @@ CREATE TABLE refunds (
 	service_id text NOT NULL UNIQUE,
 	state text NOT NULL DEFAULT 'pending' CHECK (state IN ('pending', 'succeeded')),
 	failures integer NOT NULL DEFAULT 0,
+	-- Those of the failures that were refusals, rather than calls with no answer.
+	refusals integer NOT NULL DEFAULT 0,
 	error text,
 	created_at timestamptz NOT NULL DEFAULT now(),
 	settled_at timestamptz

@@ -7,6 +7,7 @@ export const Refund = defineModel("refunds", {
 	serviceId: TEXT,
 	state: TEXT,
 	failures: INTEGER,
+	refusals: INTEGER,
 	error: TEXT,
 	createdAt: DATE,
 	settledAt: DATE,

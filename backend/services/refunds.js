@@ -8,16 +8,16 @@ import { nextCheckSeconds, underRequestLock } from "./payments.js";
 
 const FAILURES_BEFORE_CASE = 5;
 const SLOW_REFUND_SECONDS = 3 * 24 * 3600;
-const LONGEST_WAIT_SECONDS = { unanswered: 30, refused: 24 * 3600 };
 
-const ageOf = (refund, request) => (request.now - refund.createdAt) / 1000;
+// Seconds before the next try, by the tries so far; the last repeats. Asking again costs
+// nothing, so a refund goes out soon after an outage. But Hyperswitch allows a payment only so
+// many refunds, failed ones included, so refusals are spread out.
+const WAITS = {
+	unanswered: [1, 2, 4, 8, 16, 30],
+	refused: [1, 2, 4, 8, 45, 180, 720, 3600, 4 * 3600, 24 * 3600],
+};
 
-// Asking again costs nothing, so a refund goes out soon after an outage. But Hyperswitch
-// allows a payment only so many refunds, failed ones included, so those are spread out.
-const retryWait = (refund, request, wasRefused) =>
-	wasRefused && refund.failures >= FAILURES_BEFORE_CASE
-		? Math.min(Math.max(3 * ageOf(refund, request), 1), LONGEST_WAIT_SECONDS.refused)
-		: Math.min(2 ** (refund.failures - 1), LONGEST_WAIT_SECONDS.unanswered);
+const waitAfter = (waits, tries) => waits[tries - 1] ?? waits.at(-1);
 
 const openRefundCase = ({ requestId }, reason) =>
 	openCase({ requestId, kind: "refund_failed", reason });
@@ -35,19 +35,23 @@ export const recordRefundSuccess = refund =>
 
 /** A new id is used only when the old one has surely failed: two could both succeed. */
 const recordFailure = (refund, { error, failedId }) =>
-	underRequestLock(refund, async request => {
+	underRequestLock(refund, async () => {
 		if (refund.state === "succeeded") return null;
 		const serviceId = failedId === refund.serviceId ? newServiceId() : refund.serviceId;
-		await refund.update({ failures: refund.failures + 1, error, serviceId });
-		if (refund.failures >= FAILURES_BEFORE_CASE) await openRefundCase(refund, error);
-		return retryWait(refund, request, Boolean(failedId));
+		const failures = refund.failures + 1;
+		const refusals = refund.refusals + (failedId ? 1 : 0);
+		await refund.update({ failures, refusals, error, serviceId });
+		if (failures >= FAILURES_BEFORE_CASE) await openRefundCase(refund, error);
+		return failedId
+			? waitAfter(WAITS.refused, refusals)
+			: waitAfter(WAITS.unanswered, failures - refusals);
 	});
 
 // Under the lock, or a case opened just as the refund succeeds would never be closed.
 const recordPending = refund =>
 	underRequestLock(refund, async request => {
 		if (refund.state === "succeeded") return null;
-		const age = ageOf(refund, request);
+		const age = (request.now - refund.createdAt) / 1000;
 		if (age > SLOW_REFUND_SECONDS) {
 			await openRefundCase(refund, "The refund is still pending.");
 		}

@@ -3,6 +3,7 @@ import { describe, test } from "node:test";
 import { eventually } from "../../e2e/support/processes.js";
 import { sqlOne } from "../config/database.js";
 import { refundPayment } from "../gateways/payment.js";
+import { settleRefund } from "../services/refunds.js";
 import { keepHouse } from "../services/housekeeping.js";
 import {
 	NEVER_MS,
@@ -35,20 +36,22 @@ const cancelledUnder = async faults => {
 	return { ...scene, paymentId };
 };
 
-/** Tries a refund as if it had this history, and gives the seconds until its next try. */
-const nextWait = async (paymentId, failures, ageSeconds) => {
+/** Tries a day-old refund as if it had this history, and gives the seconds until its next try. */
+const nextWait = async (paymentId, unanswered, refusals) => {
+	// Its own job is put off first, so that no other try is counted in between.
+	await eventually("an idle job", () =>
+		sqlOne(
+			`UPDATE pgboss.job SET start_after = now() + interval '1 day'
+			WHERE data ->> 'id' = $1 AND name = 'settle-refund' AND state = 'created' RETURNING id`,
+			[paymentId],
+		),
+	);
 	await sqlOne(
-		`UPDATE refunds SET failures = $2, created_at = now() - make_interval(secs => $3)
-				WHERE payment_id = $1`,
-		[paymentId, failures, ageSeconds],
+		`UPDATE refunds SET failures = $2, refusals = $3, created_at = now() - interval '1 day'
+		WHERE payment_id = $1`,
+		[paymentId, unanswered + refusals, refusals],
 	);
-	await runJobs(paymentId);
-	const { wait } = await sqlOne(
-		`SELECT extract(epoch FROM start_after - created_on)::int AS wait
-				FROM pgboss.job WHERE data ->> 'id' = $1 AND name = 'settle-refund'`,
-		[paymentId],
-	);
-	return wait;
+	return settleRefund(paymentId);
 };
 
 describe("refunds", () => {
@@ -118,18 +121,24 @@ describe("refunds", () => {
 
 	test("an outage is retried every 30 s, and a refusal ever more rarely", async () => {
 		const { paymentId } = await cancelledUnder({ fail: true });
-		assert.equal(await nextWait(paymentId, 2000, 3600), 30);
-		assert.equal(await nextWait(paymentId, 4, 3600), 16);
+		assert.equal(await nextWait(paymentId, 2000, 0), 30);
+		assert.equal(await nextWait(paymentId, 4, 0), 16);
 
 		setFaults({ failRefund: true });
-		assert.equal(Math.round((await nextWait(paymentId, 4, 3600)) / 3600), 3);
-		assert.equal(await nextWait(paymentId, 4, 30 * 86_400), 86_400);
+		assert.equal(await nextWait(paymentId, 0, 4), 45);
+		assert.equal(await nextWait(paymentId, 0, 7), 3600);
+		assert.equal(await nextWait(paymentId, 0, 30), 86_400);
+	});
+
+	test("a first refusal after a long outage is retried at once", async () => {
+		const { paymentId } = await cancelledUnder({ failRefund: true });
+		assert.equal(await nextWait(paymentId, 2000, 0), 1);
 	});
 
 	for (const dropWebhook of [false, true]) {
 		test(`a refund made by hand settles ours, by ${dropWebhook ? "job" : "webhook"}`, async () => {
 			const { customer, request, paymentId } = await cancelledUnder({ failRefund: true });
-			await nextWait(paymentId, 4, 3600);
+			await nextWait(paymentId, 0, 7);
 
 			setFaults({ dropWebhook });
 			await refundPayment({ id: `by_hand_${paymentId}`, paymentId });

@@ -483,6 +483,7 @@ CREATE TABLE public.refunds (
     service_id text NOT NULL,
     state text DEFAULT 'pending'::text NOT NULL,
     failures integer DEFAULT 0 NOT NULL,
+    refusals integer DEFAULT 0 NOT NULL,
     error text,
     created_at timestamp with time zone DEFAULT now() NOT NULL,
     settled_at timestamp with time zone,
@@ -629,28 +630,28 @@ COPY pgboss.archive (id, name, priority, data, state, retry_limit, retry_count, 
 COPY pgboss.j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
 \.
 COPY pgboss.j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
-266f85dc-ee18-42c1-abc9-ebcfb4ef39ab	reconcile-payment	0	{"id": "ad1d60e21f70e827c8a37f398e332a"}	created	1000000000	0	0	f	2027-01-06 09:13:19.132915+00	\N	\N	\N	00:00:20	2027-01-06 09:13:16.132915+00	\N	2037-01-03 09:13:19.132915+00	\N	\N	standard
-fd95bc31-e6df-4970-a165-6928ed075c17	reconcile-payment	0	{"id": "e36753ea550d04f47594643662d424"}	created	1000000000	0	0	f	2027-01-06 09:13:19.387908+00	\N	\N	\N	00:00:20	2027-01-06 09:13:16.387908+00	\N	2037-01-03 09:13:19.387908+00	\N	\N	standard
-8acab9de-9175-422d-91cb-9e7e7de9dd57	reconcile-payment	0	{"id": "1549ed3970624b92ac9076f4edfa3b"}	created	1000000000	0	0	f	2027-01-06 09:13:19.893602+00	\N	\N	\N	00:00:20	2027-01-06 09:13:16.893602+00	\N	2037-01-03 09:13:19.893602+00	\N	\N	standard
+e1755e80-5c43-4c14-9337-1f56793d416d	reconcile-payment	0	{"id": "b98c5da290f0a98995524852c51ff0"}	created	1000000000	0	0	f	2027-01-06 09:55:49.003485+00	\N	\N	\N	00:00:20	2027-01-06 09:55:46.003485+00	\N	2037-01-03 09:55:49.003485+00	\N	\N	standard
+326bc8e6-002b-4fb2-960b-b54fc20a7192	reconcile-payment	0	{"id": "6a678c16a0a4524ef233520fe4a98a"}	created	1000000000	0	0	f	2027-01-06 09:55:49.248384+00	\N	\N	\N	00:00:20	2027-01-06 09:55:46.248384+00	\N	2037-01-03 09:55:49.248384+00	\N	\N	standard
+950de7d5-9dbf-4470-a716-a5138c3a8f21	reconcile-payment	0	{"id": "e0e8b9f9c45b3daf7bae94460a0708"}	created	1000000000	0	0	f	2027-01-06 09:55:49.478535+00	\N	\N	\N	00:00:20	2027-01-06 09:55:46.478535+00	\N	2037-01-03 09:55:49.478535+00	\N	\N	standard
 \.
 COPY pgboss.jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784 (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
 \.
 COPY pgboss.jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
 \.
 COPY pgboss.jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c (id, name, priority, data, state, retry_limit, retry_count, retry_delay, retry_backoff, start_after, started_on, singleton_key, singleton_on, expire_in, created_on, completed_on, keep_until, output, dead_letter, policy) FROM stdin;
-80d0f94a-a492-42b8-9ca1-eb52815f8508	request-deadline	0	{"id": "5b558203-7876-4d8c-b2fb-bf245e2f6ce1"}	created	1000000000	0	0	f	2027-01-06 09:28:16.104924+00	\N	\N	\N	00:00:20	2027-01-06 09:13:16.104924+00	\N	2037-01-03 09:28:16.104924+00	\N	\N	standard
-4b40f67c-3500-4f32-a9d2-e948f1684c70	request-deadline	0	{"id": "5b558203-7876-4d8c-b2fb-bf245e2f6ce1"}	created	1000000000	0	0	f	2027-01-06 09:18:16.186712+00	\N	\N	\N	00:00:20	2027-01-06 09:13:16.186712+00	\N	2037-01-03 09:18:16.186712+00	\N	\N	standard
-798fe03d-90ba-4de0-9226-5703ee32c117	request-deadline	0	{"id": "66c081d4-1393-4552-acf4-409e26bbda57"}	created	1000000000	0	0	f	2027-01-06 09:28:16.369136+00	\N	\N	\N	00:00:20	2027-01-06 09:13:16.369136+00	\N	2037-01-03 09:28:16.369136+00	\N	\N	standard
-ac65be27-a8c4-4a63-ad78-a4f4d26b822a	request-deadline	0	{"id": "66c081d4-1393-4552-acf4-409e26bbda57"}	created	1000000000	0	0	f	2027-01-06 09:18:16.451174+00	\N	\N	\N	00:00:20	2027-01-06 09:13:16.451174+00	\N	2037-01-03 09:18:16.451174+00	\N	\N	standard
-ee838eaa-7f98-4b7a-881e-ecec986f2fff	request-deadline	0	{"id": "49e520ed-7077-4114-b837-2f7b0c82049c"}	created	1000000000	0	0	f	2027-01-06 09:28:16.78566+00	\N	\N	\N	00:00:20	2027-01-06 09:13:16.78566+00	\N	2037-01-03 09:28:16.78566+00	\N	\N	standard
-ee208af7-034b-4205-9c6b-bd4c0153b6c9	request-deadline	0	{"id": "49e520ed-7077-4114-b837-2f7b0c82049c"}	created	1000000000	0	0	f	2027-01-06 09:18:17.149416+00	\N	\N	\N	00:00:20	2027-01-06 09:13:17.149416+00	\N	2037-01-03 09:18:17.149416+00	\N	\N	standard
+24d10ce3-5acd-44fd-a31d-a495278be884	request-deadline	0	{"id": "1b81edfe-4509-433d-89ad-78f6c858fad9"}	created	1000000000	0	0	f	2027-01-06 10:10:45.964475+00	\N	\N	\N	00:00:20	2027-01-06 09:55:45.964475+00	\N	2037-01-03 10:10:45.964475+00	\N	\N	standard
+a3067a68-5112-4a00-a4cc-5fe664bddbe4	request-deadline	0	{"id": "1b81edfe-4509-433d-89ad-78f6c858fad9"}	created	1000000000	0	0	f	2027-01-06 10:00:46.073301+00	\N	\N	\N	00:00:20	2027-01-06 09:55:46.073301+00	\N	2037-01-03 10:00:46.073301+00	\N	\N	standard
+7ce60851-d796-4d7b-ace8-aca481cfe51f	request-deadline	0	{"id": "d5d2e8e8-cd48-47e2-9fbc-1800dc25c728"}	created	1000000000	0	0	f	2027-01-06 10:10:46.230637+00	\N	\N	\N	00:00:20	2027-01-06 09:55:46.230637+00	\N	2037-01-03 10:10:46.230637+00	\N	\N	standard
+132a1532-a14c-437e-b667-6870e8ac6196	request-deadline	0	{"id": "d5d2e8e8-cd48-47e2-9fbc-1800dc25c728"}	created	1000000000	0	0	f	2027-01-06 10:00:46.288144+00	\N	\N	\N	00:00:20	2027-01-06 09:55:46.288144+00	\N	2037-01-03 10:00:46.288144+00	\N	\N	standard
+a5065116-bdee-4a25-b41b-387997316203	request-deadline	0	{"id": "4d991486-e060-45ca-8b7b-bde99770c1d4"}	created	1000000000	0	0	f	2027-01-06 10:10:46.463092+00	\N	\N	\N	00:00:20	2027-01-06 09:55:46.463092+00	\N	2037-01-03 10:10:46.463092+00	\N	\N	standard
+99969ce1-d6b7-4724-9f3b-2436d2a5898a	request-deadline	0	{"id": "4d991486-e060-45ca-8b7b-bde99770c1d4"}	created	1000000000	0	0	f	2027-01-06 10:00:46.510146+00	\N	\N	\N	00:00:20	2027-01-06 09:55:46.510146+00	\N	2037-01-03 10:00:46.510146+00	\N	\N	standard
 \.
 COPY pgboss.queue (name, policy, retry_limit, retry_delay, retry_backoff, expire_seconds, retention_minutes, dead_letter, partition_name, created_on, updated_on) FROM stdin;
-request-deadline	standard	1000000000	0	\N	20	5256000	\N	jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c	2027-01-06 09:13:13.582486+00	2027-01-06 09:13:13.582486+00
-reconcile-payment	standard	1000000000	0	\N	20	5256000	\N	j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c	2027-01-06 09:13:13.582486+00	2027-01-06 09:13:13.582486+00
-settle-refund	standard	1000000000	0	\N	20	5256000	\N	jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784	2027-01-06 09:13:13.582486+00	2027-01-06 09:13:13.582486+00
-text-notification	standard	1000000000	0	\N	20	5256000	\N	j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca	2027-01-06 09:13:13.582486+00	2027-01-06 09:13:13.582486+00
-text-decision	standard	1000000000	0	\N	20	5256000	\N	jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c	2027-01-06 09:13:13.582486+00	2027-01-06 09:13:13.582486+00
+request-deadline	standard	1000000000	0	\N	20	5256000	\N	jf9b4f3a2d97ca292ae7ab10f354a8745664350ca6b510a4ee5a4730c	2027-01-06 09:55:43.829549+00	2027-01-06 09:55:43.829549+00
+reconcile-payment	standard	1000000000	0	\N	20	5256000	\N	j9695922c463da23177b239374ec3011ee9a614b1ca71cf0df32f3f7c	2027-01-06 09:55:43.829549+00	2027-01-06 09:55:43.829549+00
+settle-refund	standard	1000000000	0	\N	20	5256000	\N	jbce394a6e539cdb17f6239d8a6a0c813f0e40e1dbc4eee4eb97a8784	2027-01-06 09:55:43.829549+00	2027-01-06 09:55:43.829549+00
+text-notification	standard	1000000000	0	\N	20	5256000	\N	j5a9d473f4fcbcc9e5c11becf72b0dc657b7389d9dc6d858f72bb6fca	2027-01-06 09:55:43.829549+00	2027-01-06 09:55:43.829549+00
+text-decision	standard	1000000000	0	\N	20	5256000	\N	jbef0da2407f0b1a43aeece8f0515f84961e99db0157297118f9d5b6c	2027-01-06 09:55:43.829549+00	2027-01-06 09:55:43.829549+00
 \.
 COPY pgboss.schedule (name, cron, timezone, data, options, created_on, updated_on) FROM stdin;
 \.
@@ -660,12 +661,12 @@ COPY pgboss.version (version, maintained_on, cron_on, monitored_on) FROM stdin;
 24	\N	\N	\N
 \.
 COPY public.cases (id, request_id, kind, opened_by, reason, note, created_at, closed_at) FROM stdin;
-1	49e520ed-7077-4114-b837-2f7b0c82049c	dispute	2b893753-6f8d-4ad9-876e-ca1b66bfb841	Still waiting	\N	2027-01-06 09:13:17.26146+00	\N
+1	4d991486-e060-45ca-8b7b-bde99770c1d4	dispute	ed8628f0-235b-498b-91cb-f91cceaf05c4	Still waiting	\N	2027-01-06 09:55:46.592371+00	\N
 \.
 COPY public.incidents (id, customer_id, vehicle_id, problem_type, note, lat, lng, address, created_at) FROM stdin;
-eb01123b-14e8-4abe-9faf-88fd082f6684	2b893753-6f8d-4ad9-876e-ca1b66bfb841	29176a31-1738-4502-a089-a224a1e0c917	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 09:13:16.096436+00
-fcff3ea4-1c48-49f5-b750-be6e8c2d6107	2b893753-6f8d-4ad9-876e-ca1b66bfb841	29176a31-1738-4502-a089-a224a1e0c917	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 09:13:16.360959+00
-c41b8318-d9a2-45e4-b801-1e07e1aad8f1	2b893753-6f8d-4ad9-876e-ca1b66bfb841	29176a31-1738-4502-a089-a224a1e0c917	flat_tyre	Northbound, past exit 12 <b>'%' 🚗	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 09:13:16.655022+00
+b6a8102a-04a0-4111-a797-694d59dd69c4	ed8628f0-235b-498b-91cb-f91cceaf05c4	24c581f6-d427-4c81-9a90-67365869a450	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 09:55:45.954461+00
+94e13cbb-323c-45f6-a82d-1e0efb7fa702	ed8628f0-235b-498b-91cb-f91cceaf05c4	24c581f6-d427-4c81-9a90-67365869a450	flat_tyre	\N	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 09:55:46.222554+00
+4a602047-829e-4e14-8118-3e4809f71b62	ed8628f0-235b-498b-91cb-f91cceaf05c4	24c581f6-d427-4c81-9a90-67365869a450	flat_tyre	Northbound, past exit 12 <b>'%' 🚗	45.0703	7.6869	Near Turin, Piedmont (8FQ93MCP+4Q)	2027-01-06 09:55:46.456526+00
 \.
 COPY public.migrations (name) FROM stdin;
 001-accounts.sql
@@ -675,92 +676,92 @@ COPY public.migrations (name) FROM stdin;
 005-office.sql
 \.
 COPY public.notifications (id, user_id, kind, request_id, sent_at, read_at, text_due_at, texted_at) FROM stdin;
-1	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	new_request	5b558203-7876-4d8c-b2fb-bf245e2f6ce1	2027-01-06 09:13:16.186712+00	\N	2027-01-06 09:13:36.186712+00	\N
-2	2b893753-6f8d-4ad9-876e-ca1b66bfb841	received	5b558203-7876-4d8c-b2fb-bf245e2f6ce1	2027-01-06 09:13:16.264214+00	\N	\N	\N
-3	2b893753-6f8d-4ad9-876e-ca1b66bfb841	accepted	5b558203-7876-4d8c-b2fb-bf245e2f6ce1	2027-01-06 09:13:16.280492+00	\N	2027-01-06 09:13:36.280492+00	\N
-4	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	arrived	5b558203-7876-4d8c-b2fb-bf245e2f6ce1	2027-01-06 09:13:16.300455+00	\N	\N	\N
-5	2b893753-6f8d-4ad9-876e-ca1b66bfb841	completed	5b558203-7876-4d8c-b2fb-bf245e2f6ce1	2027-01-06 09:13:16.316411+00	\N	\N	\N
-6	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	new_request	66c081d4-1393-4552-acf4-409e26bbda57	2027-01-06 09:13:16.451174+00	\N	2027-01-06 09:13:36.451174+00	\N
-7	2b893753-6f8d-4ad9-876e-ca1b66bfb841	received	66c081d4-1393-4552-acf4-409e26bbda57	2027-01-06 09:13:16.493892+00	\N	\N	\N
-8	2b893753-6f8d-4ad9-876e-ca1b66bfb841	refused	66c081d4-1393-4552-acf4-409e26bbda57	2027-01-06 09:13:16.507222+00	\N	2027-01-06 09:13:36.507222+00	\N
-9	2b893753-6f8d-4ad9-876e-ca1b66bfb841	refunded	66c081d4-1393-4552-acf4-409e26bbda57	2027-01-06 09:13:16.552731+00	\N	\N	\N
-10	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	new_request	49e520ed-7077-4114-b837-2f7b0c82049c	2027-01-06 09:13:17.149416+00	\N	2027-01-06 09:13:37.149416+00	\N
-11	2b893753-6f8d-4ad9-876e-ca1b66bfb841	received	49e520ed-7077-4114-b837-2f7b0c82049c	2027-01-06 09:13:17.230043+00	\N	\N	\N
-12	2b893753-6f8d-4ad9-876e-ca1b66bfb841	accepted	49e520ed-7077-4114-b837-2f7b0c82049c	2027-01-06 09:13:17.24419+00	\N	2027-01-06 09:13:37.24419+00	\N
+1	ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d	new_request	1b81edfe-4509-433d-89ad-78f6c858fad9	2027-01-06 09:55:46.073301+00	\N	2027-01-06 09:56:06.073301+00	\N
+2	ed8628f0-235b-498b-91cb-f91cceaf05c4	received	1b81edfe-4509-433d-89ad-78f6c858fad9	2027-01-06 09:55:46.145275+00	\N	\N	\N
+3	ed8628f0-235b-498b-91cb-f91cceaf05c4	accepted	1b81edfe-4509-433d-89ad-78f6c858fad9	2027-01-06 09:55:46.158364+00	\N	2027-01-06 09:56:06.158364+00	\N
+4	ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d	arrived	1b81edfe-4509-433d-89ad-78f6c858fad9	2027-01-06 09:55:46.171751+00	\N	\N	\N
+5	ed8628f0-235b-498b-91cb-f91cceaf05c4	completed	1b81edfe-4509-433d-89ad-78f6c858fad9	2027-01-06 09:55:46.183417+00	\N	\N	\N
+6	ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d	new_request	d5d2e8e8-cd48-47e2-9fbc-1800dc25c728	2027-01-06 09:55:46.288144+00	\N	2027-01-06 09:56:06.288144+00	\N
+7	ed8628f0-235b-498b-91cb-f91cceaf05c4	received	d5d2e8e8-cd48-47e2-9fbc-1800dc25c728	2027-01-06 09:55:46.354863+00	\N	\N	\N
+8	ed8628f0-235b-498b-91cb-f91cceaf05c4	refused	d5d2e8e8-cd48-47e2-9fbc-1800dc25c728	2027-01-06 09:55:46.364625+00	\N	2027-01-06 09:56:06.364625+00	\N
+9	ed8628f0-235b-498b-91cb-f91cceaf05c4	refunded	d5d2e8e8-cd48-47e2-9fbc-1800dc25c728	2027-01-06 09:55:46.3887+00	\N	\N	\N
+10	ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d	new_request	4d991486-e060-45ca-8b7b-bde99770c1d4	2027-01-06 09:55:46.510146+00	\N	2027-01-06 09:56:06.510146+00	\N
+11	ed8628f0-235b-498b-91cb-f91cceaf05c4	received	4d991486-e060-45ca-8b7b-bde99770c1d4	2027-01-06 09:55:46.571919+00	\N	\N	\N
+12	ed8628f0-235b-498b-91cb-f91cceaf05c4	accepted	4d991486-e060-45ca-8b7b-bde99770c1d4	2027-01-06 09:55:46.580662+00	\N	2027-01-06 09:56:06.580662+00	\N
 \.
 COPY public.operator_actions (id, operator_id, action, provider_id, request_id, reason, created_at, texted_at) FROM stdin;
-1	4b3c97a3-4f95-4b3a-a215-ad44a289a787	approve	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	\N	\N	2027-01-06 09:13:16.016228+00	2027-01-06 09:13:16.034201+00
+1	91a00fc0-4018-437f-abd8-69ad58e13aa6	approve	ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d	\N	\N	2027-01-06 09:55:45.860873+00	2027-01-06 09:55:45.88145+00
 \.
 COPY public.payments (id, request_id, state, amount, currency, card_ref, remember_card, checkout_url, error, created_at, submitted_at) FROM stdin;
-ad1d60e21f70e827c8a37f398e332a	5b558203-7876-4d8c-b2fb-bf245e2f6ce1	succeeded	10000	USD	\N	f	http://127.0.0.1:39717/trial/checkout/payment_link/roadside_trial/ad1d60e21f70e827c8a37f398e332a	\N	2027-01-06 09:13:16.133+00	2027-01-06 09:13:16.133+00
-e36753ea550d04f47594643662d424	66c081d4-1393-4552-acf4-409e26bbda57	succeeded	10000	USD	\N	f	http://127.0.0.1:39717/trial/checkout/payment_link/roadside_trial/e36753ea550d04f47594643662d424	\N	2027-01-06 09:13:16.388+00	2027-01-06 09:13:16.388+00
-1549ed3970624b92ac9076f4edfa3b	49e520ed-7077-4114-b837-2f7b0c82049c	succeeded	10000	USD	\N	f	http://127.0.0.1:39717/trial/checkout/payment_link/roadside_trial/1549ed3970624b92ac9076f4edfa3b	\N	2027-01-06 09:13:16.894+00	2027-01-06 09:13:16.894+00
+b98c5da290f0a98995524852c51ff0	1b81edfe-4509-433d-89ad-78f6c858fad9	succeeded	10000	USD	\N	f	http://127.0.0.1:35993/trial/checkout/payment_link/roadside_trial/b98c5da290f0a98995524852c51ff0	\N	2027-01-06 09:55:46.004+00	2027-01-06 09:55:46.004+00
+6a678c16a0a4524ef233520fe4a98a	d5d2e8e8-cd48-47e2-9fbc-1800dc25c728	succeeded	10000	USD	\N	f	http://127.0.0.1:35993/trial/checkout/payment_link/roadside_trial/6a678c16a0a4524ef233520fe4a98a	\N	2027-01-06 09:55:46.248+00	2027-01-06 09:55:46.248+00
+e0e8b9f9c45b3daf7bae94460a0708	4d991486-e060-45ca-8b7b-bde99770c1d4	succeeded	10000	USD	\N	f	http://127.0.0.1:35993/trial/checkout/payment_link/roadside_trial/e0e8b9f9c45b3daf7bae94460a0708	\N	2027-01-06 09:55:46.478+00	2027-01-06 09:55:46.478+00
 \.
 COPY public.phone_codes (id, phone, purpose, code_hash, account, tries, anonymous_tries, sent_at) FROM stdin;
 \.
 COPY public.price_items (provider_id, problem_type, amount, currency) FROM stdin;
-3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	flat_tyre	10000	USD
+ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d	flat_tyre	10000	USD
 \.
 COPY public.provider_positions (provider_id, seen_at, lat, lng, point, listed, vehicle_types, prices, summary) FROM stdin;
-3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	2027-01-06 09:13:16.069266+00	45.0703	7.6869	(0.6998922568247805, 0.0944662035014895, 0.7079738450202314)	f	{car,motorcycle}	{"flat_tyre": 10000}	"id":"3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0","businessName":"Ridge Road Towing","kind":"both","currency":"USD","ratingAvg":4,"ratingCount":1
+ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d	2027-01-06 09:55:45.928497+00	45.0703	7.6869	(0.6998922568247805, 0.0944662035014895, 0.7079738450202314)	f	{car,motorcycle}	{"flat_tyre": 10000}	"id":"ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d","businessName":"Ridge Road Towing","kind":"both","currency":"USD","ratingAvg":4,"ratingCount":1
 \.
 COPY public.provider_profiles (user_id, business_name, kind, vehicle_types, base_lat, base_lng, status, status_reason, available, busy, rating_sum, rating_count, created_at) FROM stdin;
-3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	Ridge Road Towing	both	{car,motorcycle}	45.0703	7.6869	approved	\N	t	t	4	1	2027-01-06 09:13:15.906622+00
+ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d	Ridge Road Towing	both	{car,motorcycle}	45.0703	7.6869	approved	\N	t	t	4	1	2027-01-06 09:55:45.748672+00
 \.
 COPY public.rate_limits (key, points, expire) FROM stdin;
-codesByPhoneAndAddress:+12025550101 127.0.0.1	1	1799230395516
-codesByPhone:+12025550101	1	1799230395517
-codesByPhoneAndAddress:+12025550102 127.0.0.1	1	1799230395769
-codesByPhone:+12025550102	1	1799230395769
-codesByAddress:127.0.0.1	2	1799230395518
-accountCallsByAddress:127.0.0.1	5	1799227095471
-signInsByPhone:+12025550103	1	1799230395936
-writesByUser:2b893753-6f8d-4ad9-876e-ca1b66bfb841	7	1799226855722
-paymentsByUser:2b893753-6f8d-4ad9-876e-ca1b66bfb841	3	1799226856130
-reportsByUser:2b893753-6f8d-4ad9-876e-ca1b66bfb841	1	1799230397259
+codesByPhoneAndAddress:+12025550101 127.0.0.1	1	1799232945471
+codesByPhone:+12025550101	1	1799232945473
+codesByPhoneAndAddress:+12025550102 127.0.0.1	1	1799232945632
+codesByPhone:+12025550102	1	1799232945633
+codesByAddress:127.0.0.1	2	1799232945474
+accountCallsByAddress:127.0.0.1	5	1799229645441
+signInsByPhone:+12025550103	1	1799232945778
+writesByUser:ed8628f0-235b-498b-91cb-f91cceaf05c4	7	1799229405614
+paymentsByUser:ed8628f0-235b-498b-91cb-f91cceaf05c4	3	1799229406001
+reportsByUser:ed8628f0-235b-498b-91cb-f91cceaf05c4	1	1799232946590
 \.
 COPY public.ratings (request_id, stars, comment, created_at) FROM stdin;
-5b558203-7876-4d8c-b2fb-bf245e2f6ce1	4	Quick	2027-01-06 09:13:16.341903+00
+1b81edfe-4509-433d-89ad-78f6c858fad9	4	Quick	2027-01-06 09:55:46.202787+00
 \.
-COPY public.refunds (payment_id, request_id, service_id, state, failures, error, created_at, settled_at) FROM stdin;
-e36753ea550d04f47594643662d424	66c081d4-1393-4552-acf4-409e26bbda57	9160e19c810a703a6229659895d0c7	succeeded	0	\N	2027-01-06 09:13:16.507222+00	2027-01-06 09:13:16.556+00
+COPY public.refunds (payment_id, request_id, service_id, state, failures, refusals, error, created_at, settled_at) FROM stdin;
+6a678c16a0a4524ef233520fe4a98a	d5d2e8e8-cd48-47e2-9fbc-1800dc25c728	0d75051aa07daa3408aca2b37d7d9a	succeeded	0	0	\N	2027-01-06 09:55:46.364625+00	2027-01-06 09:55:46.389+00
 \.
 COPY public.request_moves (request_id, status, serial, actor, actor_id, created_at) FROM stdin;
-5b558203-7876-4d8c-b2fb-bf245e2f6ce1	paid	1	system	\N	2027-01-06 09:13:16.187+00
-5b558203-7876-4d8c-b2fb-bf245e2f6ce1	received	2	provider	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	2027-01-06 09:13:16.264+00
-5b558203-7876-4d8c-b2fb-bf245e2f6ce1	accepted	3	provider	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	2027-01-06 09:13:16.28+00
-5b558203-7876-4d8c-b2fb-bf245e2f6ce1	arrived	4	customer	2b893753-6f8d-4ad9-876e-ca1b66bfb841	2027-01-06 09:13:16.301+00
-5b558203-7876-4d8c-b2fb-bf245e2f6ce1	completed	5	provider	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	2027-01-06 09:13:16.316+00
-66c081d4-1393-4552-acf4-409e26bbda57	paid	6	system	\N	2027-01-06 09:13:16.455+00
-66c081d4-1393-4552-acf4-409e26bbda57	received	7	provider	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	2027-01-06 09:13:16.494+00
-66c081d4-1393-4552-acf4-409e26bbda57	refused	8	provider	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	2027-01-06 09:13:16.507+00
-66c081d4-1393-4552-acf4-409e26bbda57	refunded	9	system	\N	2027-01-06 09:13:16.556+00
-49e520ed-7077-4114-b837-2f7b0c82049c	paid	10	system	\N	2027-01-06 09:13:17.15+00
-49e520ed-7077-4114-b837-2f7b0c82049c	received	11	provider	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	2027-01-06 09:13:17.23+00
-49e520ed-7077-4114-b837-2f7b0c82049c	accepted	12	provider	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	2027-01-06 09:13:17.244+00
+1b81edfe-4509-433d-89ad-78f6c858fad9	paid	1	system	\N	2027-01-06 09:55:46.073+00
+1b81edfe-4509-433d-89ad-78f6c858fad9	received	2	provider	ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d	2027-01-06 09:55:46.145+00
+1b81edfe-4509-433d-89ad-78f6c858fad9	accepted	3	provider	ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d	2027-01-06 09:55:46.159+00
+1b81edfe-4509-433d-89ad-78f6c858fad9	arrived	4	customer	ed8628f0-235b-498b-91cb-f91cceaf05c4	2027-01-06 09:55:46.172+00
+1b81edfe-4509-433d-89ad-78f6c858fad9	completed	5	provider	ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d	2027-01-06 09:55:46.184+00
+d5d2e8e8-cd48-47e2-9fbc-1800dc25c728	paid	6	system	\N	2027-01-06 09:55:46.29+00
+d5d2e8e8-cd48-47e2-9fbc-1800dc25c728	received	7	provider	ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d	2027-01-06 09:55:46.355+00
+d5d2e8e8-cd48-47e2-9fbc-1800dc25c728	refused	8	provider	ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d	2027-01-06 09:55:46.365+00
+d5d2e8e8-cd48-47e2-9fbc-1800dc25c728	refunded	9	system	\N	2027-01-06 09:55:46.389+00
+4d991486-e060-45ca-8b7b-bde99770c1d4	paid	10	system	\N	2027-01-06 09:55:46.51+00
+4d991486-e060-45ca-8b7b-bde99770c1d4	received	11	provider	ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d	2027-01-06 09:55:46.572+00
+4d991486-e060-45ca-8b7b-bde99770c1d4	accepted	12	provider	ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d	2027-01-06 09:55:46.58+00
 \.
 COPY public.service_requests (id, serial, incident_id, customer_id, provider_id, price, commission, provider_net, currency, vehicle, note, status, payment_ref, refusal_reason, cancel_reason, answer_by, created_at, paid_at, received_at, accepted_at, refused_at, expired_at, arrived_at, completed_at, cancelled_at, refunded_at) FROM stdin;
-5b558203-7876-4d8c-b2fb-bf245e2f6ce1	1	eb01123b-14e8-4abe-9faf-88fd082f6684	2b893753-6f8d-4ad9-876e-ca1b66bfb841	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	\N	completed	ad1d60e21f70e827c8a37f398e332a	\N	\N	2027-01-06 09:18:16.187+00	2027-01-06 09:13:16.104924+00	2027-01-06 09:13:16.187+00	2027-01-06 09:13:16.264+00	2027-01-06 09:13:16.28+00	\N	\N	2027-01-06 09:13:16.301+00	2027-01-06 09:13:16.316+00	\N	\N
-66c081d4-1393-4552-acf4-409e26bbda57	2	fcff3ea4-1c48-49f5-b750-be6e8c2d6107	2b893753-6f8d-4ad9-876e-ca1b66bfb841	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	\N	refunded	e36753ea550d04f47594643662d424	too_far	\N	2027-01-06 09:18:16.455+00	2027-01-06 09:13:16.369136+00	2027-01-06 09:13:16.455+00	2027-01-06 09:13:16.494+00	\N	2027-01-06 09:13:16.507+00	\N	\N	\N	\N	2027-01-06 09:13:16.556+00
-49e520ed-7077-4114-b837-2f7b0c82049c	3	c41b8318-d9a2-45e4-b801-1e07e1aad8f1	2b893753-6f8d-4ad9-876e-ca1b66bfb841	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	Northbound, past exit 12 <b>'%' 🚗	accepted	1549ed3970624b92ac9076f4edfa3b	\N	\N	2027-01-06 09:18:17.15+00	2027-01-06 09:13:16.78566+00	2027-01-06 09:13:17.15+00	2027-01-06 09:13:17.23+00	2027-01-06 09:13:17.244+00	\N	\N	\N	\N	\N	\N
+1b81edfe-4509-433d-89ad-78f6c858fad9	1	b6a8102a-04a0-4111-a797-694d59dd69c4	ed8628f0-235b-498b-91cb-f91cceaf05c4	ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	\N	completed	b98c5da290f0a98995524852c51ff0	\N	\N	2027-01-06 10:00:46.073+00	2027-01-06 09:55:45.964475+00	2027-01-06 09:55:46.073+00	2027-01-06 09:55:46.145+00	2027-01-06 09:55:46.159+00	\N	\N	2027-01-06 09:55:46.172+00	2027-01-06 09:55:46.184+00	\N	\N
+d5d2e8e8-cd48-47e2-9fbc-1800dc25c728	2	94e13cbb-323c-45f6-a82d-1e0efb7fa702	ed8628f0-235b-498b-91cb-f91cceaf05c4	ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	\N	refunded	6a678c16a0a4524ef233520fe4a98a	too_far	\N	2027-01-06 10:00:46.29+00	2027-01-06 09:55:46.230637+00	2027-01-06 09:55:46.29+00	2027-01-06 09:55:46.355+00	\N	2027-01-06 09:55:46.365+00	\N	\N	\N	\N	2027-01-06 09:55:46.389+00
+4d991486-e060-45ca-8b7b-bde99770c1d4	3	4a602047-829e-4e14-8118-3e4809f71b62	ed8628f0-235b-498b-91cb-f91cceaf05c4	ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d	10000	1000	9000	USD	{"make": "Skoda", "type": "car", "year": null, "model": "Octavia", "plate": "AB-123", "colour": "Green"}	Northbound, past exit 12 <b>'%' 🚗	accepted	e0e8b9f9c45b3daf7bae94460a0708	\N	\N	2027-01-06 10:00:46.51+00	2027-01-06 09:55:46.463092+00	2027-01-06 09:55:46.51+00	2027-01-06 09:55:46.572+00	2027-01-06 09:55:46.58+00	\N	\N	\N	\N	\N	\N
 \.
 COPY public.sessions (id, user_id, push_endpoint, expires_at) FROM stdin;
-6b1082b6-c34c-4958-bec0-4947835b138c	2b893753-6f8d-4ad9-876e-ca1b66bfb841	\N	2029-01-05 09:13:15.682462+00
-a5f4f8b5-4f4b-4275-91bf-f20f8b9b4066	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	\N	2029-01-05 09:13:15.8898+00
-f88b0949-8bc2-4f39-9ff7-f14dd5faa0ef	4b3c97a3-4f95-4b3a-a215-ad44a289a787	\N	2027-01-07 09:13:16.005478+00
+22bc9228-24b6-4ba3-ac6c-a30294b93ce4	ed8628f0-235b-498b-91cb-f91cceaf05c4	\N	2029-01-05 09:55:45.595341+00
+8d95d851-0872-4793-897f-de37829fde98	ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d	\N	2029-01-05 09:55:45.729964+00
+df2581b6-53af-439d-9264-f958e6d52d89	91a00fc0-4018-437f-abd8-69ad58e13aa6	\N	2027-01-07 09:55:45.852388+00
 \.
 COPY public.socket_io_attachments (id, created_at, payload) FROM stdin;
 \.
 COPY public.users (id, auth_id, role, full_name, phone, password_hash, push_endpoint, card_ref, card_last4, created_at) FROM stdin;
-4b3c97a3-4f95-4b3a-a215-ad44a289a787	05df1531-a2a3-4854-ac79-3c2525699e91	operator	Test Operator	+12025550103	$2b$10$2.qEFVLnbRYGU3FBP/1c9efjZ4f7ZAnsMzlkrCGS3QE25cx6cuK1C	\N	\N	\N	2027-01-06 09:13:15.399251+00
-2b893753-6f8d-4ad9-876e-ca1b66bfb841	099c1ddd-3865-48ae-bf55-d694d61ecb9f	customer	Test customer	+12025550101	$2b$10$ueEbh/OTkHu3RBKaUXyaReX4gQn9gh93HUg/qFRKtaufDIrp42rx2	\N	\N	\N	2027-01-06 09:13:15.682462+00
-3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	034fe83d-d30c-405f-994a-e9e69a755fe7	provider	Test provider	+12025550102	$2b$10$rWLYpeXKt2Wv9Bx3yNkmi.4B4MjZOtEVm876KSvH3V7A345DuEoyS	\N	\N	\N	2027-01-06 09:13:15.8898+00
+91a00fc0-4018-437f-abd8-69ad58e13aa6	567f2e35-bf90-43c8-ad6e-2b135c16e037	operator	Test Operator	+12025550103	$2b$10$E7yrTAqjBq4bnCAwcOCQduHIS0oTSaK8/71Ic8YBPnFFXZuaKnXtO	\N	\N	\N	2027-01-06 09:55:45.390044+00
+ed8628f0-235b-498b-91cb-f91cceaf05c4	f87faabf-3326-4cc3-8fda-1b8dd004bfd2	customer	Test customer	+12025550101	$2b$10$eDHFssFpznNWXffKRhCfLu/T4PYdAXlwDFIrj6K3ruGNMSbY6Wygy	\N	\N	\N	2027-01-06 09:55:45.595341+00
+ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d	4140510e-3a22-44be-8f32-0505fe0b2ef6	provider	Test provider	+12025550102	$2b$10$msqbvUQoI/D7ZW/iEgjbXe7xww/6kyvn0wAtcbBcoeHKgXmq6VH3y	\N	\N	\N	2027-01-06 09:55:45.729964+00
 \.
 COPY public.vehicles (id, owner_id, type, make, model, plate, colour, year, created_at, deleted_at) FROM stdin;
-29176a31-1738-4502-a089-a224a1e0c917	2b893753-6f8d-4ad9-876e-ca1b66bfb841	car	Skoda	Octavia	AB-123	Green	\N	2027-01-06 09:13:15.746614+00	\N
+24c581f6-d427-4c81-9a90-67365869a450	ed8628f0-235b-498b-91cb-f91cceaf05c4	car	Skoda	Octavia	AB-123	Green	\N	2027-01-06 09:55:45.622561+00	\N
 \.
 COPY public.wallet_entries (id, provider_id, request_id, kind, amount, created_at) FROM stdin;
-1	3f5bb90c-38f0-4ea4-a11d-84afcbc6e6f0	5b558203-7876-4d8c-b2fb-bf245e2f6ce1	earning	9000	2027-01-06 09:13:16.316411+00
+1	ebd1bd00-0fb0-4bad-bfce-c7a53d3b319d	1b81edfe-4509-433d-89ad-78f6c858fad9	earning	9000	2027-01-06 09:55:46.183417+00
 \.
 SELECT pg_catalog.setval('public.cases_id_seq', 1, true);
 SELECT pg_catalog.setval('public.notifications_id_seq', 12, true);
