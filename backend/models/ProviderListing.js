@@ -53,7 +53,7 @@ const OFFER = `
 	WHERE provider_id = $2 AND problem_type = problem AND ${ELIGIBLE}`;
 
 // More would keep one connection busy while the others stand idle.
-const SEARCHES_TOGETHER = 8;
+const SEARCHES_TOGETHER = 4;
 
 const toCube = point => toUnitVector(point).join();
 
