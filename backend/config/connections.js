@@ -13,6 +13,13 @@ class HeardClient extends pg.Client {
 	}
 }
 
+const prepareSession = async connection => {
+	// An embedded database keeps one session, prepared statements and all, across connections.
+	await connection.query("DISCARD ALL");
+	// Compiling a query whose cost is overestimated takes far longer than running any of ours.
+	await connection.query("SET jit = off");
+};
+
 /** Set by `openDatabase`. */
 export let sequelize;
 
@@ -23,8 +30,7 @@ export const openDatabase = () => {
 		pool: { min: 1, max: settings.DATABASE_POOL_SIZE, acquire: 10_000, idle: 300_000 },
 		dialectOptions: { keepAlive: true, idle_in_transaction_session_timeout: 30_000 },
 		define: { underscored: true, timestamps: false },
-		// An embedded database keeps one session, prepared statements and all, across connections.
-		hooks: { afterConnect: connection => connection.query("DISCARD ALL") },
+		hooks: { afterConnect: prepareSession },
 	});
 	return sequelize;
 };

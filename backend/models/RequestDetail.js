@@ -31,19 +31,25 @@ export const withDetails = chosen => `
 export const readDetail = id =>
 	sqlOne(withDetails("SELECT * FROM service_requests WHERE id = $1"), [id]);
 
+// The planner goes by how many requests it expects a user to have, and sorts a long history
+// whole whichever way it errs. So the user and the limit are hidden from it in subqueries,
+// which leaves it one plan for all: down the user's index, as far as the page goes.
+const USER = "(SELECT $1::uuid)";
+const PAGE = `(SELECT ${PAGE_READ})`;
+
 const VISIBLE_TO = {
-	customer: "customer_id = $1",
-	provider: "provider_id = $1 AND paid_at IS NOT NULL",
+	customer: `customer_id = ${USER}`,
+	provider: `provider_id = ${USER} AND paid_at IS NOT NULL`,
 };
 
-const providersWith = statuses =>
-	`SELECT id FROM service_requests WHERE provider_id = $1 AND ${statusIn(statuses)}`;
+const idsWith = (party, statuses) =>
+	`SELECT id FROM service_requests WHERE ${party}_id = ${USER} AND ${statusIn(statuses)}`;
 
 // A provider's history can be long, so theirs are found through the two partial indexes.
-const OPEN_TO = {
-	customer: statusIn(OPEN_STATUSES),
-	provider: `id = ANY (ARRAY(
-		${providersWith(UNANSWERED_STATUSES)} UNION ALL ${providersWith(BUSY_STATUSES)}))`,
+const OPEN_IDS = {
+	customer: idsWith("customer", OPEN_STATUSES),
+	provider: `${idsWith("provider", UNANSWERED_STATUSES)}
+		UNION ALL ${idsWith("provider", BUSY_STATUSES)}`,
 };
 
 const RECENT_HOURS = 6;
@@ -57,17 +63,23 @@ const looseEnd = visible => `
 		AND coalesce(cancel_reason, '') NOT IN ('customer', 'replaced')
 		AND NOT EXISTS (SELECT FROM ratings WHERE request_id = newest.id)`;
 
+// `OFFSET 0` keeps the other conditions from bringing in an index of the whole history.
+const among = ids =>
+	`(SELECT * FROM service_requests WHERE id = ANY (ARRAY(${ids})) OFFSET 0) few`;
+
+const sourceFor = (role, { open, current }) => {
+	if (open) return among(OPEN_IDS[role]);
+	if (current) return among(`${OPEN_IDS[role]} UNION ALL ${looseEnd(VISIBLE_TO[role])}`);
+	return "service_requests";
+};
+
 export const listDetails = (user, { open, current, incidentId, cursor = NEWEST }) => {
 	const conditions = [VISIBLE_TO[user.role], "serial < $2"];
-	if (open !== undefined) conditions.push(`${open ? "" : "NOT"} (${OPEN_TO[user.role]})`);
-	if (current) {
-		const ended = looseEnd(VISIBLE_TO[user.role]);
-		conditions.push(`(${OPEN_TO[user.role]} OR id IN (${ended}))`);
-	}
+	if (open === false) conditions.push(`NOT ${statusIn(OPEN_STATUSES)}`);
 	if (incidentId) conditions.push("incident_id = $3");
 	return sql(
-		withDetails(`SELECT * FROM service_requests WHERE ${conditions.join(" AND ")}
-			ORDER BY serial DESC LIMIT ${PAGE_READ}`),
+		withDetails(`SELECT * FROM ${sourceFor(user.role, { open, current })}
+			WHERE ${conditions.join(" AND ")} ORDER BY serial DESC LIMIT ${PAGE}`),
 		[user.id, cursor, ...(incidentId ? [incidentId] : [])],
 	);
 };
